@@ -1,0 +1,20 @@
+// A fixed zone with daylight saving keeps time assertions identical on every machine.
+process.env.TZ = 'Europe/Berlin';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['<rootDir>/test/support/screen-setup.ts'],
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+export interface Haptics {
+  playHaptic(kind: 'dragStart' | 'activation'): void;
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+
+export function SectionLabel({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="label" tone="secondary" style={styles.label}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+});

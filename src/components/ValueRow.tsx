@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '@/theme';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { RowLabel, type RowLabelProps } from './RowLabel';
+
+export type ValueRowProps = RowLabelProps & {
+  value: string;
+  valueTone?: Tone;
+  valueLeading?: ReactNode;
+  error?: string;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+};
+
+export function ValueRow({
+  label,
+  description,
+  descriptionTone,
+  value,
+  valueTone = 'secondary',
+  valueLeading,
+  error,
+  onPress,
+  hasChevron = onPress !== undefined,
+  trailing,
+  isDisabled = false,
+}: ValueRowProps): ReactElement {
+  const isEmphasized = valueTone === 'primary' || valueTone === 'accent';
+  return (
+    <View>
+      <Row
+        accessibilityLabel={[label, value, description].filter(Boolean).join(', ')}
+        onPress={onPress}
+        isDisabled={isDisabled}
+        trailing={trailing}
+      >
+        <RowLabel label={label} description={description} descriptionTone={descriptionTone} />
+        <View style={styles.value}>
+          {valueLeading}
+          <AppText
+            variant={isEmphasized ? 'bodyStrong' : 'body'}
+            tone={valueTone}
+            style={styles.valueText}
+          >
+            {value}
+          </AppText>
+        </View>
+        {hasChevron && !isDisabled && <Icon name="chevron-forward" size="sm" tone="secondary" />}
+      </Row>
+      {!!error && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, maxWidth: '55%' },
+  valueText: { flexShrink: 1, textAlign: 'right' },
+  error: { paddingHorizontal: spacing.row, paddingBottom: spacing.md },
+});

@@ -1,0 +1,13 @@
+import type { TextStyle } from 'react-native';
+
+export const typography = {
+  title: { fontSize: 26, lineHeight: 32, fontWeight: '800' },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '800' },
+  rowTitle: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  input: { fontSize: 16, fontWeight: '400' },
+  bodyStrong: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
+  body: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  label: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
+  secondary: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
+} as const satisfies Record<string, TextStyle>;

@@ -3,8 +3,10 @@ import * as z from 'zod';
 import { idSchema, timestampSchema } from './common-schemas';
 import { skippedSettingSchema } from './settings/skipped-setting';
 
-export const MAX_LOG_LENGTH = 1000;
-export const MAX_NOTICE_COUNT = 50;
+const MAX_LOG_LENGTH = 1000;
+/** Keeps the log within the size limit of a storage key when many settings fail. */
+const MAX_LOGGED_SKIP_COUNT = 5000;
+const MAX_NOTICE_COUNT = 50;
 
 /** One change of the active profile or of the device's settings. */
 export const activationSchema = z.object({
@@ -22,7 +24,7 @@ export const activationSchema = z.object({
     'setupEdited',
     'accessGranted',
   ]),
-  /** False when the profile was applied beneath a higher one and did not become active. */
+  /** Whether this entry made `profileId`, or no profile when that is null, the active one. */
   isActive: z.boolean(),
   /** Names at the time of the entry, which stay readable after a deletion. */
   profileName: z.string().nullable(),
@@ -50,3 +52,17 @@ export type ActivationCause = Activation['cause'];
 export type ManualSource = Extract<Activation['source'], 'manual' | 'widget' | 'shortcut'>;
 export type LogEntry = z.infer<typeof logEntrySchema>;
 export type Notice = z.infer<typeof noticeSchema>;
+
+export function appendLogEntries(log: LogEntry[], entries: LogEntry[]): LogEntry[] {
+  const latestEntries = log.concat(entries).slice(-MAX_LOG_LENGTH);
+  let skipCount = 0;
+  const lastDroppedIndex = latestEntries.findLastIndex(({ skippedSettings }) => {
+    skipCount += skippedSettings.length;
+    return skipCount > MAX_LOGGED_SKIP_COUNT;
+  });
+  return latestEntries.slice(lastDroppedIndex + 1);
+}
+
+export function appendNotices(notices: Notice[], newNotices: Notice[]): Notice[] {
+  return newNotices.length === 0 ? notices : notices.concat(newNotices).slice(-MAX_NOTICE_COUNT);
+}

@@ -67,9 +67,6 @@ export const SETTING_KEYS: readonly SettingKey[] = [...settingKeySchema.options]
   (first, second) => WRITE_ORDER[first] - WRITE_ORDER[second],
 );
 
-/** Settings that run once when a profile becomes active and belong to no layer. */
-export const ACTION_KEYS = ['launchAppId', 'lockDevice'] as const satisfies SettingKey[];
-
 export function getSettingKeys(values: SettingValues): SettingKey[] {
   return Object.keys(values) as SettingKey[];
 }

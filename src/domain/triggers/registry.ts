@@ -52,3 +52,7 @@ export function createTrigger(type: TriggerType, id: string, eventId: string): T
   const params = getTriggerDefinition(type).defaultParams;
   return { id, eventId, type, enabled: true, isNegated: false, params } as Trigger;
 }
+
+export function isSampled({ type, params }: Trigger): boolean {
+  return getTriggerDefinition(type).isSampled?.(params) ?? false;
+}

@@ -1,0 +1,92 @@
+import type { AppData, Runtime } from '../app-data';
+import { indexById } from '../collections';
+import { hasWindowClosedSinceStart } from '../events/closed-window';
+import { type AutomationEvent, isInProgress } from '../events/event';
+import { applyMatch, sendSignal } from '../events/event-machine';
+import { MAX_STARTS_PER_MINUTE, recordStart, switchesOwnRadio } from '../events/loop-guard';
+import { getEventMatch, type TriggerMatches } from './trigger-matches';
+
+export type EventTransitions = {
+  events: AutomationEvent[];
+  startedEvents: AutomationEvent[];
+  endedEvents: AutomationEvent[];
+  /** Stopped instead of started, because they keep triggering themselves. */
+  loopingEvents: AutomationEvent[];
+  recentStarts: Runtime['recentStarts'];
+};
+
+/** Returns `events` itself when `update` changes none of them. */
+export function updateEvents(
+  events: AutomationEvent[],
+  update: (event: AutomationEvent) => AutomationEvent,
+): AutomationEvent[] {
+  let isChanged = false;
+  const updatedEvents = events.map((event) => {
+    const updated = update(event);
+    if (updated !== event) isChanged = true;
+    return updated;
+  });
+  return isChanged ? updatedEvents : events;
+}
+
+/** The events in progress that an edit has stopped or deleted. */
+export function listEventsEndedByEdit(previous: AppData, edited: AppData): AutomationEvent[] {
+  const keepExisting = (id: string | null): string | null =>
+    id !== null && indexById(edited.profiles).has(id) ? id : null;
+
+  return previous.events.filter(isInProgress).flatMap((event) => {
+    const editedEvent = indexById(edited.events).get(event.id);
+    if (!editedEvent) return [{ ...event, endProfileId: keepExisting(event.endProfileId) }];
+    return editedEvent.state === 'stopped' ? [editedEvent] : [];
+  });
+}
+
+/** Drives the events in `changedEventIds` (all when null), and those that are delayed or paused. */
+export function transitionEvents(
+  data: AppData,
+  matches: TriggerMatches,
+  changedEventIds: ReadonlySet<string> | null,
+  nowMs: number,
+): EventTransitions {
+  const startedEvents: AutomationEvent[] = [];
+  const endedEvents: AutomationEvent[] = [];
+  const loopingEvents: AutomationEvent[] = [];
+  let { recentStarts } = data.runtime;
+
+  function transitionEvent(event: AutomationEvent): AutomationEvent {
+    const triggers = matches.triggersByEventId.get(event.id) ?? [];
+    if (event.state === 'paused' && hasWindowClosedSinceStart(event, triggers, nowMs)) {
+      endedEvents.push(event);
+      return transitionEvent(sendSignal(event, 'unmatchAfterDelay', nowMs));
+    }
+
+    const next = applyMatch(event, getEventMatch(matches, event), nowMs);
+    if (isInProgress(event) === isInProgress(next)) return next;
+    if (isInProgress(event)) {
+      endedEvents.push(event);
+      return next;
+    }
+
+    if (switchesOwnRadio(event, triggers, data.profiles)) {
+      recentStarts = recordStart(recentStarts, event.id, nowMs);
+      if ((recentStarts[event.id]?.length ?? 0) >= MAX_STARTS_PER_MINUTE) {
+        loopingEvents.push(event);
+        return sendSignal(event, 'disable', nowMs);
+      }
+    }
+    startedEvents.push(next);
+    return next;
+  }
+
+  const { eventsEnabled } = data.appSettings;
+  const events = updateEvents(data.events, (event) => {
+    if (!eventsEnabled) return sendSignal(event, 'suspend', nowMs);
+    const isAffected =
+      changedEventIds === null ||
+      changedEventIds.has(event.id) ||
+      event.delayStartedAt !== null ||
+      event.state === 'paused';
+    return isAffected ? transitionEvent(event) : event;
+  });
+  return { events, startedEvents, endedEvents, loopingEvents, recentStarts };
+}

@@ -20,27 +20,7 @@ export type ActivationOptions = {
   untilMs?: number;
 };
 
-/** Commands run one at a time, in call order, and resolve after their device writes. */
-export interface Engine {
-  readonly store: EngineStore;
-
-  /** Loads storage and evaluates the present. Other commands wait for it; repeated calls do nothing. */
-  start(): Promise<void>;
-  /** Ends all subscriptions. */
-  stop(): void;
-  /** Resolves when no command is queued, including those that sources have signalled. */
-  waitUntilIdle(): Promise<void>;
-
-  handleAlarm(): Promise<void>;
-  /** After the clock or the time zone was set. */
-  handleClockChange(): Promise<void>;
-  /** Reads every source and permission again: periodic check, foreground return, access granted. */
-  runCheck(): Promise<void>;
-
-  /** Ignores an unknown `profileId`. */
-  activateProfile(profileId: string, options: ActivationOptions): Promise<void>;
-  resumeEvents(): Promise<void>;
-
+export interface EditCommands {
   /** Adds the profile, or replaces the one with the same id. */
   saveProfile(draft: ProfileDraft): Promise<EditResult>;
   duplicateProfile(profileId: string): Promise<EditResult>;
@@ -62,6 +42,29 @@ export interface Engine {
 
   /** Writes an automatic backup first. */
   importBackup(backup: Backup, mode: ImportMode): Promise<EditResult>;
+}
+
+/** Commands run one at a time, in call order, and resolve after their device writes. */
+export interface Engine extends EditCommands {
+  readonly store: EngineStore;
+
+  /** Loads storage and evaluates the present. Other commands wait for it; repeated calls do nothing. */
+  start(): Promise<void>;
+  /** Ends all subscriptions. */
+  stop(): void;
+  /** Resolves when no command is queued, including those that sources have signalled. */
+  waitUntilIdle(): Promise<void>;
+
+  handleAlarm(): Promise<void>;
+  /** After the clock or the time zone was set. */
+  handleClockChange(): Promise<void>;
+  /** Reads every source and permission again: periodic check, foreground return, access granted. */
+  runCheck(): Promise<void>;
+
+  /** Ignores an unknown `profileId`. */
+  activateProfile(profileId: string, options: ActivationOptions): Promise<void>;
+  resumeEvents(): Promise<void>;
+
   /** Newest first. */
   listAutomaticBackups(): Promise<AutomaticBackup[]>;
   /** Returns the file's text, for `parseBackup`. */
@@ -69,6 +72,6 @@ export interface Engine {
 
   /** Reads storage again after a failed read, or writes it again after a failed write. */
   retryStorage(): Promise<void>;
-  /** Hides the report of corrupt data, which is already in quarantine. */
-  dismissStorageProblem(): void;
+  /** Replaces corrupt values, which are already in quarantine, with the data in memory. */
+  discardCorruptData(): Promise<void>;
 }

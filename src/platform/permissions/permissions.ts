@@ -1,0 +1,82 @@
+import {
+  PERMISSION_IDS,
+  type PermissionId,
+  type Permissions,
+  type PermissionStatuses,
+} from '@/ports/permissions';
+
+import type {
+  IntentDescription,
+  SettingsModule,
+} from '../../../modules/attune-device/src/settings-module';
+import { PERMISSION_DEFINITIONS, POST_NOTIFICATIONS } from './permission-definitions';
+import { getPermissionStatus } from './permission-status';
+import { listSettingPermissions, listTriggerPermissions } from './required-permissions';
+import { getShizukuState, requestShizuku } from './shizuku';
+
+export function createPermissions(native: SettingsModule): Permissions {
+  const deviceInfo = native.getDeviceInfo();
+  const { apiLevel, packageName } = deviceInfo;
+
+  async function isDenied(id: PermissionId): Promise<boolean> {
+    return (await getPermissionStatus(native, deviceInfo, id)) === 'denied';
+  }
+
+  /** Opens the first available of `screens`, or else the app's details screen. */
+  function openScreen(screens: IntentDescription[]): Promise<void> {
+    const appDetails = {
+      action: 'android.settings.APPLICATION_DETAILS_SETTINGS',
+      data: `package:${packageName}`,
+    };
+    return native.openSystemScreen(JSON.stringify([...screens, appDetails]));
+  }
+
+  /** Resolves to false when Android no longer shows the prompt for `names`. */
+  async function showPrompt(names: string[]): Promise<boolean> {
+    const before = await native.getRuntimePermissions(names);
+    if (before.granted) return false;
+    // A dismissed prompt also clears `canAskAgain`, so the request is made regardless.
+    const after = await native.requestRuntimePermissions(names);
+    return before.canAskAgain || after.canAskAgain || after.granted;
+  }
+
+  async function requestPermission(id: PermissionId): Promise<void> {
+    if (!(await isDenied(id))) return;
+    if (id === 'backgroundLocation') {
+      await requestPermission('location');
+      if (await isDenied('location')) return;
+    }
+    if (id === 'notifications' && apiLevel >= 33 && (await showPrompt(POST_NOTIFICATIONS.names))) {
+      return;
+    }
+
+    const definition = PERMISSION_DEFINITIONS[id];
+    switch (definition.kind) {
+      case 'runtime':
+        return (await showPrompt(definition.names)) ? undefined : openScreen([]);
+      case 'screen':
+        return openScreen(definition.listScreens(packageName));
+      case 'deviceAdmin':
+        return native.openDeviceAdminScreen();
+      case 'shizuku':
+        return requestShizuku(native);
+    }
+  }
+
+  return {
+    async getStatuses() {
+      const entries = await Promise.all(
+        PERMISSION_IDS.map(async (id) => [id, await getPermissionStatus(native, deviceInfo, id)]),
+      );
+      return Object.fromEntries(entries) as PermissionStatuses;
+    },
+    getShizukuState: () => getShizukuState(native),
+    requestPermission,
+    listSettingPermissions: (key) => listSettingPermissions(key, apiLevel),
+    listTriggerPermissions: (type) => listTriggerPermissions(type, apiLevel),
+    subscribe(listener) {
+      const subscription = native.addListener('onPermissionsChange', listener);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type { SettingKey } from '@/domain/settings/setting-values';
+import type { DeviceSettings, SettingSupport } from '@/ports/device-settings';
+
+import type { SettingsModule } from '../../../modules/attune-device/src/settings-module';
+import { getPermissionStatus } from '../permissions/permission-status';
+import { listSettingPermissions } from '../permissions/required-permissions';
+import { createSettingHandlers } from './setting-handlers';
+import { describeSystemPanel } from './system-panels';
+
+export function createDeviceSettings(native: SettingsModule): DeviceSettings {
+  const deviceInfo = native.getDeviceInfo();
+  const handlers = createSettingHandlers({ ...deviceInfo, native });
+
+  /** Shizuku is left out: without it the owner can still change the setting in a system panel. */
+  async function isDenied(key: SettingKey): Promise<boolean> {
+    const statuses = await Promise.all(
+      listSettingPermissions(key, deviceInfo.apiLevel)
+        .filter((id) => id !== 'shizuku')
+        .map((id) => getPermissionStatus(native, deviceInfo, id)),
+    );
+    return statuses.includes('denied');
+  }
+
+  async function isSupported(key: SettingKey): Promise<SettingSupport> {
+    const support = (await handlers[key].getSupport?.()) ?? 'ok';
+    return support !== 'unsupported' && (await isDenied(key)) ? 'denied' : support;
+  }
+
+  return {
+    isSupported,
+
+    async apply(key, value) {
+      const handler = handlers[key];
+      try {
+        if (await handler.isInEffect?.(value)) return 'ok';
+        const support = await isSupported(key);
+        return support === 'ok' ? await handler.write(value) : support;
+      } catch (error) {
+        console.warn(`Failed to apply setting ${key}`, error);
+        return 'failed';
+      }
+    },
+
+    async readValue(key) {
+      try {
+        return await handlers[key].read?.();
+      } catch (error) {
+        console.warn(`Failed to read setting ${key}`, error);
+        return undefined;
+      }
+    },
+
+    openSystemPanel: (key, value) =>
+      native.openSystemScreen(JSON.stringify(describeSystemPanel(key, value, deviceInfo.apiLevel))),
+  };
+}

@@ -1,0 +1,57 @@
+import type { RingerMode } from '@/domain/settings/profile-settings';
+
+import type { RingerState } from '../../../modules/attune-device/src/settings-module';
+import { type Device, type SettingHandler, toApplyResult } from './setting-handler';
+import { waitUntil } from './wait-until';
+
+const MODE_CHANGE_TIMEOUT_MS = 1500;
+
+function getActualMode({ ringerMode, storedRingerMode, isDndOn }: RingerState): RingerMode {
+  if (!isDndOn) return ringerMode;
+  // Stock Android turns Do Not Disturb on together with the silent mode that an app sets.
+  return ringerMode === 'silent' && storedRingerMode === 'silent' ? 'silent' : 'dnd';
+}
+
+export function createRingerModeHandler({ native }: Device): SettingHandler<RingerMode> {
+  const waitForState = (isExpected: (state: RingerState) => boolean): Promise<boolean> =>
+    waitUntil(native, MODE_CHANGE_TIMEOUT_MS, async () =>
+      isExpected(await native.getRingerState()),
+    );
+
+  return {
+    async read() {
+      const state = await native.getRingerState();
+      // Vibrate that only a volume of 0 caused is not a chosen mode. Reporting it would make the
+      // engine write it back after the volume is restored.
+      return state.isMutedByVolume && !state.isDndOn ? 'ring' : getActualMode(state);
+    },
+
+    async write(mode) {
+      await native.setMutedByVolume(false);
+      const state = await native.getRingerState();
+      const previousMode = getActualMode(state);
+      // This also keeps the app from starting its own rule on top of the owner's on API 35+.
+      if (previousMode === mode) return 'ok';
+
+      if (state.isDndOn) {
+        await native.setDndEnabled(false);
+        await waitForState(({ isDndOn }) => !isDndOn);
+      }
+
+      if (mode === 'dnd') {
+        // Callers that Do Not Disturb allows would stay inaudible in silent mode.
+        if (previousMode === 'silent') await native.setRingerMode('ring');
+        await native.setDndEnabled(true);
+        return toApplyResult(await waitForState(({ isDndOn }) => isDndOn));
+      }
+
+      await native.setRingerMode(mode);
+      const isApplied = await waitForState(
+        ({ ringerMode, isDndOn }) => ringerMode === mode && (mode === 'silent' || !isDndOn),
+      );
+      if (isApplied) return 'ok';
+      // From API 35 an app can end only the Do Not Disturb rule that it started.
+      return (await native.getRingerState()).isDndOn ? 'requiresUserAction' : 'failed';
+    },
+  };
+}

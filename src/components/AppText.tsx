@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typography, useTheme, type Tone } from '@/theme';
 
@@ -12,5 +12,15 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  return <Text {...textProps} style={[typography[variant], { color: colors.text[tone] }, style]} />;
+  return (
+    <Text
+      {...textProps}
+      style={[styles.text, typography[variant], { color: colors.text[tone] }, style]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  // Lets a long word break instead of widening its row.
+  text: { minWidth: 0 },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Chip } from './Chip';
+import type { IconName } from './Icon';
 import {
   isValueSelected,
   selectValue,
@@ -20,6 +21,8 @@ type ChipGroupProps<Value> = Selection<Value> & {
 
 export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value>): ReactElement {
   const { label, options, isMultiple } = props;
+  // Both states have an icon, so that toggling a chip does not move its neighbours.
+  const getIcon = (value: Value): IconName => (isValueSelected(props, value) ? 'checkmark' : 'add');
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -28,7 +31,7 @@ export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value
           role={isMultiple ? 'checkbox' : 'radio'}
           label={option.label}
           accessibilityLabel={option.accessibilityLabel}
-          icon={isMultiple && isValueSelected(props, option.value) ? 'checkmark' : undefined}
+          icon={isMultiple ? getIcon(option.value) : undefined}
           isSelected={isValueSelected(props, option.value)}
           onPress={() => selectValue(props, option.value)}
         />

@@ -55,9 +55,14 @@ export function ConfirmDialog({
             </AppText>
             {!!message && <AppText tone="secondary">{message}</AppText>}
             {items.map((item, index) => (
-              <AppText key={index} variant="bodyStrong" style={styles.item}>
-                {item}
-              </AppText>
+              <View key={index} style={styles.item}>
+                <AppText aria-hidden tone="secondary">
+                  •
+                </AppText>
+                <AppText variant="bodyStrong" style={styles.itemText}>
+                  {item}
+                </AppText>
+              </View>
             ))}
           </ScrollView>
           <View style={styles.group}>
@@ -93,10 +98,6 @@ const createStyles = (colors: Palette) =>
       backgroundColor: colors.card,
     },
     group: { gap: spacing.sm },
-    item: {
-      paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
-      borderRadius: radii.md,
-      backgroundColor: colors.subtle,
-    },
+    item: { flexDirection: 'row', gap: spacing.sm },
+    itemText: { flex: 1 },
   });

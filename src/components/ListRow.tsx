@@ -30,7 +30,9 @@ export function ListRow({
     <Row {...rowProps}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="rowTitle" tone={rowProps.isDisabled ? 'secondary' : 'primary'}>
+          {title}
+        </AppText>
         {!!subtitle && (
           <AppText variant="secondary" tone={subtitleTone}>
             {subtitle}

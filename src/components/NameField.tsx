@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 type NameFieldProps = Omit<TextFieldProps, 'label' | 'variant'> & { label?: string };
 
-/** Fills the remaining width of its row. */
+/** Fills the remaining width of its row. In a wrapping row it keeps at least its flex basis. */
 export function NameField({ label = 'Name', ...fieldProps }: NameFieldProps): ReactElement {
   return (
     <View style={styles.field}>
@@ -14,4 +14,4 @@ export function NameField({ label = 'Name', ...fieldProps }: NameFieldProps): Re
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' } });

@@ -59,7 +59,14 @@ export function PickerRow<Value extends string>({
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    picker: { width: '100%', height: '100%', borderWidth: 0, outlineWidth: 0 },
+    picker: {
+      width: '100%',
+      height: '100%',
+      borderWidth: 0,
+      outlineWidth: 0,
+      color: colors.text.primary,
+      backgroundColor: colors.card,
+    },
     cover: { pointerEvents: 'none', backgroundColor: colors.card },
     focused: { backgroundColor: colors.subtle },
   });

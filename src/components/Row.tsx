@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { opacities, sizes, spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { Touchable } from './Touchable';
 
@@ -29,6 +29,7 @@ export function Row({
         <Touchable
           aria-label={accessibilityLabel}
           disabled={isDisabled}
+          isDimmedWhenDisabled={false}
           onPress={onPress}
           onLongPress={onLongPress}
           style={styles.content}
@@ -36,7 +37,7 @@ export function Row({
           {children}
         </Touchable>
       ) : (
-        <View aria-disabled={isDisabled} style={[styles.content, isDisabled && styles.disabled]}>
+        <View aria-disabled={isDisabled} style={styles.content}>
           {children}
         </View>
       )}
@@ -60,5 +61,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: spacing.sm,
   },
-  disabled: { opacity: opacities.disabled },
 });

@@ -5,16 +5,22 @@ import type { Tone } from '@/theme';
 
 import { AppText } from './AppText';
 
-export type RowLabelProps = { label: string; description?: string; descriptionTone?: Tone };
+export type RowLabelProps = {
+  label: string;
+  description?: string;
+  descriptionTone?: Tone;
+  isDisabled?: boolean;
+};
 
 export function RowLabel({
   label,
   description,
   descriptionTone = 'secondary',
+  isDisabled,
 }: RowLabelProps): ReactElement {
   return (
     <View style={styles.label}>
-      <AppText>{label}</AppText>
+      <AppText tone={isDisabled ? 'secondary' : 'primary'}>{label}</AppText>
       {!!description && (
         <AppText variant="secondary" tone={descriptionTone}>
           {description}

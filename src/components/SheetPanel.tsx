@@ -57,6 +57,8 @@ export function SheetPanel({
           snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
           enableDynamicSizing={!isFullHeight}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           activeOffsetY={PAN_THRESHOLD}
           failOffsetX={PAN_THRESHOLD}
           backgroundComponent={SheetBackground}

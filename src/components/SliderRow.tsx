@@ -38,7 +38,7 @@ export function SliderRow({
   return (
     <View>
       <View style={[styles.header, onClear && styles.headerWithButton]}>
-        <RowLabel label={label} />
+        <RowLabel label={label} isDisabled={isDisabled} />
         <AppText variant="bodyStrong" tone={valueTone} style={styles.value}>
           {valueText}
         </AppText>
@@ -70,13 +70,14 @@ export function SliderRow({
 
 const styles = StyleSheet.create({
   header: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.row,
   },
   headerWithButton: { paddingRight: 0 },
-  value: { maxWidth: '55%', marginLeft: spacing.md, textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '50%', marginLeft: spacing.md, textAlign: 'right' },
   track: { marginTop: -spacing.sm, paddingHorizontal: spacing.row },
   slider: { height: sizes.touchTarget },
 });

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { RowLabel, type RowLabelProps } from './RowLabel';
 
-type StepperProps = RowLabelProps & {
+type StepperProps = Omit<RowLabelProps, 'isDisabled'> & {
   value: number;
   min: number;
   max: number;

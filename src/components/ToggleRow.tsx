@@ -8,27 +8,22 @@ import { Touchable } from './Touchable';
 type ToggleRowProps = RowLabelProps & {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 };
 
-export function ToggleRow({
-  value,
-  onChange,
-  isDisabled,
-  ...labelProps
-}: ToggleRowProps): ReactElement {
+export function ToggleRow({ value, onChange, ...labelProps }: ToggleRowProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-label={labelProps.label}
       accessibilityHint={labelProps.description}
       aria-checked={value}
-      disabled={isDisabled}
+      disabled={labelProps.isDisabled}
+      isDimmedWhenDisabled={false}
       onPress={() => onChange(!value)}
     >
       <Row>
         <RowLabel {...labelProps} />
-        <ToggleTrack isOn={value} />
+        <ToggleTrack isOn={value} isDimmed={labelProps.isDisabled} />
       </Row>
     </Touchable>
   );

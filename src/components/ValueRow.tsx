@@ -17,7 +17,6 @@ export type ValueRowProps = RowLabelProps & {
   onPress?: () => void;
   hasChevron?: boolean;
   trailing?: ReactNode;
-  isDisabled?: boolean;
 };
 
 export function ValueRow({
@@ -42,7 +41,12 @@ export function ValueRow({
         isDisabled={isDisabled}
         trailing={trailing}
       >
-        <RowLabel label={label} description={description} descriptionTone={descriptionTone} />
+        <RowLabel
+          label={label}
+          description={description}
+          descriptionTone={descriptionTone}
+          isDisabled={isDisabled}
+        />
         <View style={styles.value}>
           {valueLeading}
           <AppText
@@ -65,7 +69,7 @@ export function ValueRow({
 }
 
 const styles = StyleSheet.create({
-  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, maxWidth: '55%' },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, maxWidth: '50%' },
   valueText: { flexShrink: 1, textAlign: 'right' },
   error: { paddingHorizontal: spacing.row, paddingBottom: spacing.md },
 });

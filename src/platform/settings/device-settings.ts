@@ -31,24 +31,12 @@ export function createDeviceSettings(native: SettingsModule): DeviceSettings {
 
     async apply(key, value) {
       const handler = handlers[key];
-      try {
-        if (await handler.isInEffect?.(value)) return 'ok';
-        const support = await isSupported(key);
-        return support === 'ok' ? await handler.write(value) : support;
-      } catch (error) {
-        console.warn(`Failed to apply setting ${key}`, error);
-        return 'failed';
-      }
+      if (await handler.isInEffect?.(value)) return 'ok';
+      const support = await isSupported(key);
+      return support === 'ok' ? handler.write(value) : support;
     },
 
-    async readValue(key) {
-      try {
-        return await handlers[key].read?.();
-      } catch (error) {
-        console.warn(`Failed to read setting ${key}`, error);
-        return undefined;
-      }
-    },
+    readValue: async (key) => handlers[key].read?.(),
 
     openSystemPanel: (key, value) =>
       native.openSystemScreen(JSON.stringify(describeSystemPanel(key, value, deviceInfo.apiLevel))),

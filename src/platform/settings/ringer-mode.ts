@@ -30,8 +30,10 @@ export function createRingerModeHandler({ native }: Device): SettingHandler<Ring
       await native.setMutedByVolume(false);
       const state = await native.getRingerState();
       const previousMode = getActualMode(state);
+      // `storedRingerMode` can lag behind a volume write that has just ended silent mode.
+      const isReliable = !(previousMode === 'silent' && state.isDndOn);
       // This also keeps the app from starting its own rule on top of the owner's on API 35+.
-      if (previousMode === mode) return 'ok';
+      if (previousMode === mode && isReliable) return 'ok';
 
       if (state.isDndOn) {
         await native.setDndEnabled(false);

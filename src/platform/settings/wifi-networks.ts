@@ -31,8 +31,8 @@ export function createConnectSsidHandler(device: Device): SettingHandler<string>
     (await native.getConnectedSsid())?.match(/^"(.+)"$/)?.[1];
   const isInEffect = async (ssid: string): Promise<boolean> => (await read()) === ssid;
 
-  // With no `read`, an undo never asks the owner to rejoin a network that may be out of range.
-  if (apiLevel >= 29) return { ...createUnwritableHandler('requiresUserAction'), isInEffect };
+  // From API 29 an app can neither list nor join the saved networks.
+  if (apiLevel >= 29) return { ...createUnwritableHandler('requiresUserAction'), isInEffect, read };
 
   return {
     isInEffect,

@@ -1,0 +1,65 @@
+import type {
+  AudioRingerMode,
+  AudioStream,
+  SettingsModule,
+} from '../../../modules/attune-device/src/settings-module';
+
+const RINGER_STREAMS = ['ring', 'notification', 'system'];
+
+export function createAudioState() {
+  return {
+    ringerMode: 'ring' as AudioRingerMode,
+    /** `otherRule` is a Do Not Disturb rule that the app cannot end. */
+    dnd: 'off' as 'off' | 'app' | 'otherRule',
+    isMutedByVolume: false,
+    volumes: {
+      ring: { index: 5, minIndex: 0, maxIndex: 7 },
+      notification: { index: 5, minIndex: 0, maxIndex: 7 },
+      system: { index: 5, minIndex: 0, maxIndex: 7 },
+      media: { index: 9, minIndex: 0, maxIndex: 15 },
+      alarm: { index: 6, minIndex: 1, maxIndex: 7 },
+      call: { index: 4, minIndex: 1, maxIndex: 5 },
+    },
+  };
+}
+
+/** Models stock Android: silent starts Do Not Disturb, and the ring volume drives the ringer mode. */
+export function createFakeAudio(state: ReturnType<typeof createAudioState>) {
+  const getRingerMode = () => (state.dnd === 'off' ? state.ringerMode : 'silent');
+  const isMuted = (stream: AudioStream) =>
+    RINGER_STREAMS.includes(stream) && getRingerMode() !== 'ring';
+
+  return {
+    getRingerState() {
+      if (getRingerMode() === 'ring') state.isMutedByVolume = false;
+      return Promise.resolve({
+        ringerMode: getRingerMode(),
+        storedRingerMode: state.ringerMode,
+        isDndOn: state.dnd !== 'off',
+        isMutedByVolume: state.isMutedByVolume,
+      });
+    },
+    setRingerMode(mode) {
+      state.ringerMode = mode;
+      if (state.dnd !== 'otherRule') state.dnd = mode === 'silent' ? 'app' : 'off';
+      return Promise.resolve();
+    },
+    setDndEnabled(isEnabled) {
+      if (state.dnd !== 'otherRule') state.dnd = isEnabled ? 'app' : 'off';
+      return Promise.resolve();
+    },
+    setMutedByVolume(isMutedByVolume) {
+      state.isMutedByVolume = isMutedByVolume;
+      return Promise.resolve();
+    },
+    getVolume(stream) {
+      const volume = state.volumes[stream];
+      return Promise.resolve({ ...volume, index: isMuted(stream) ? 0 : volume.index });
+    },
+    setVolume(stream, index) {
+      state.volumes[stream].index = index;
+      if (stream === 'ring') state.ringerMode = index === 0 ? 'vibrate' : 'ring';
+      return Promise.resolve();
+    },
+  } satisfies Partial<SettingsModule>;
+}

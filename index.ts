@@ -9,6 +9,7 @@ const services = createAndroidServices(CHECK_TASK_NAME);
 const engine = createEngine(services);
 
 registerTasks({ engine, triggerSource: services.triggerSource });
+void engine.start();
 
 // Loaded at the first render, so that a headless start evaluates no screen module.
 const App = lazy(async () => ({ default: (await import('@/root')).App }));

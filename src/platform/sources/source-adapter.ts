@@ -6,7 +6,7 @@ import type { SamplingOptions } from '../../../modules/attune-device/src/sources
 
 export type Snapshot<Type extends SourceType> = SourceSnapshots[Type];
 
-export type SourceResult<Type extends SourceType> = {
+type SourceResult<Type extends SourceType> = {
   state: SourceState<Type>;
   /** Requests another read, for a state that can change without a signal from Android. */
   refreshDelayMs?: number;

@@ -1,3 +1,5 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+
 // A fixed zone with daylight saving keeps time assertions identical on every machine.
 process.env.TZ = 'Europe/Berlin';
 
@@ -15,6 +17,11 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['<rootDir>/test/support/screen-setup.ts'],
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      // As in Metro, the sheet's source goes through Babel, which compiles its worklets.
+      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+      transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('|expo|', '|expo|@gorhom|'),
+      ),
     },
   ],
 };

@@ -8,11 +8,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NumberField } from '@/components/NumberField';
 import { Sheet } from '@/components/Sheet';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-}));
-
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 780 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },

@@ -1,0 +1,3 @@
+export { PanesLayout as default } from '@/pages/editor';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,3 @@
+export { RootErrorBoundary as ErrorBoundary, RootLayout as default } from '@/pages/root';
+
+export const unstable_settings = { anchor: '(editor)' };

@@ -1,0 +1,1 @@
+export { ActivatorPage as default } from '@/pages/activator';

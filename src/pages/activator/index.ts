@@ -1,0 +1,1 @@
+export { ActivatorPage } from './view/ActivatorPage';

@@ -1,0 +1,2 @@
+export { RootErrorBoundary } from './view/RootErrorBoundary';
+export { RootLayout } from './view/RootLayout';

@@ -1,0 +1,192 @@
+import {
+  chooseProfile,
+  createWifiReading,
+  createWifiTrigger,
+  createWindow,
+  getActiveProfileId,
+  getData,
+  getEventState,
+  getTimeMs,
+  startPhone,
+} from '../support/phone';
+
+const office = {
+  id: 'office',
+  startProfileId: 'work',
+  undoPrevious: true,
+  triggers: [createWindow('09:00', '17:00')],
+};
+const atDesk = { ...office, id: 'atDesk', triggers: [createWifiTrigger('Office')] };
+const onOfficeWifi = { readings: { wifi: createWifiReading('Office') } };
+
+test('an event starts at the second its window opens', async () => {
+  const phone = await startPhone({ events: [office] });
+  await phone.advanceClock(getTimeMs('12:00'));
+  expect(getData(phone).events[0]?.lastStartAt).toBe(new Date(getTimeMs('09:00')).toISOString());
+});
+
+test('an event with no enabled trigger never starts', async () => {
+  const triggers = [{ ...createWindow('00:00', '00:00'), enabled: false }];
+  const phone = await startPhone({ events: [{ ...office, triggers }] });
+  expect(getEventState(phone, 'office')).toBe('waiting');
+});
+
+describe('start delay', () => {
+  test('the event runs once the delay has passed', async () => {
+    const phone = await startPhone({ events: [{ ...office, delaySec: 60 }] });
+    await phone.advanceClock(getTimeMs('09:00:59'));
+    expect(getEventState(phone, 'office')).toBe('delaying');
+    await phone.advanceClock(getTimeMs('09:01'));
+    expect(getEventState(phone, 'office')).toBe('running');
+  });
+
+  test('a trigger that stops matching returns the event to waiting', async () => {
+    const phone = await startPhone({ events: [{ ...atDesk, delaySec: 60 }], state: onOfficeWifi });
+    await phone.setReading('wifi', createWifiReading(null));
+    expect(getEventState(phone, 'atDesk')).toBe('waiting');
+  });
+
+  test('a source with no answer holds the start past the deadline', async () => {
+    const phone = await startPhone({ events: [{ ...atDesk, delaySec: 10 }], state: onOfficeWifi });
+    await phone.setReading('wifi', null);
+    await phone.advanceClock(getTimeMs('08:00:20'));
+    expect(getEventState(phone, 'atDesk')).toBe('delaying');
+  });
+});
+
+describe('end delay', () => {
+  test('a dropout shorter than the delay ends nothing', async () => {
+    const phone = await startPhone({
+      events: [{ ...atDesk, endDelaySec: 60 }],
+      state: onOfficeWifi,
+    });
+    await phone.setReading('wifi', createWifiReading(null));
+    await phone.advanceClock(getTimeMs('08:00:59'));
+    await phone.setReading('wifi', createWifiReading('Office'));
+    await phone.advanceClock(getTimeMs('09:00'));
+    expect(phone.writes).toEqual([]);
+  });
+
+  test('the event ends once the delay has passed', async () => {
+    const phone = await startPhone({
+      events: [{ ...atDesk, endDelaySec: 60 }],
+      state: onOfficeWifi,
+    });
+    await phone.setReading('wifi', createWifiReading(null));
+    await phone.advanceClock(getTimeMs('08:01'));
+    expect(getActiveProfileId(phone)).toBe('home');
+  });
+});
+
+describe('a source that stops answering', () => {
+  test('ends its event after 30 s, across a restart', async () => {
+    const phone = await startPhone({ events: [atDesk], state: onOfficeWifi });
+    await phone.setReading('wifi', null);
+    await phone.restartProcess(getTimeMs('08:00:29'));
+    expect(getEventState(phone, 'atDesk')).toBe('running');
+    await phone.advanceClock(getTimeMs('08:00:30'));
+    expect(getEventState(phone, 'atDesk')).toBe('waiting');
+  });
+
+  test('because its permission was revoked ends its event at once', async () => {
+    const phone = await startPhone({ events: [atDesk], state: onOfficeWifi });
+    await phone.changeState({ deniedPermissions: ['location'] });
+    expect(getActiveProfileId(phone)).toBe('home');
+  });
+});
+
+describe('global switch', () => {
+  test('off moves events to waiting and writes nothing', async () => {
+    const phone = await startPhone({ events: [office], time: '10:00' });
+    await phone.engine.setEventsEnabled(false);
+    await phone.advanceClock(getTimeMs('18:00'));
+    expect([getEventState(phone, 'office'), getActiveProfileId(phone), phone.writes]).toEqual([
+      'waiting',
+      'work',
+      [],
+    ]);
+  });
+
+  test('off keeps an overriding event above a timed activation', async () => {
+    const phone = await startPhone({ events: [{ ...office, ignoreManual: true }], time: '10:00' });
+    await chooseProfile(phone, 'meeting', getTimeMs('11:00'));
+    await phone.engine.setEventsEnabled(false);
+    expect(getActiveProfileId(phone)).toBe('work');
+  });
+
+  test('on again lets an event that still matches undo to the earlier profile', async () => {
+    const phone = await startPhone({ events: [office], time: '10:00' });
+    await phone.engine.setEventsEnabled(false);
+    await phone.engine.setEventsEnabled(true);
+    await phone.advanceClock(getTimeMs('17:00'));
+    expect(getActiveProfileId(phone)).toBe('home');
+  });
+
+  test('on again runs no end action for an event that no longer matches', async () => {
+    const phone = await startPhone({ events: [office], time: '10:00' });
+    await phone.engine.setEventsEnabled(false);
+    await phone.advanceClock(getTimeMs('18:00'));
+    await phone.engine.setEventsEnabled(true);
+    expect([getActiveProfileId(phone), phone.writes]).toEqual(['work', []]);
+  });
+});
+
+describe('downtime', () => {
+  test('replays no window that was missed', async () => {
+    const phone = await startPhone({ events: [{ ...office, startProfileId: 'car' }] });
+    await phone.restartProcess(getTimeMs('18:00'));
+    expect(phone.writes).toEqual([]);
+  });
+
+  test('is recorded with the time at which a change was due', async () => {
+    const phone = await startPhone({ events: [office] });
+    await phone.restartProcess(getTimeMs('09:40'));
+    expect(getData(phone).notices).toMatchObject([
+      { type: 'lateWakeUp', dueAt: new Date(getTimeMs('09:00')).toISOString() },
+    ]);
+  });
+
+  test('is not recorded when the missed boundary changed nothing', async () => {
+    const triggers = [...office.triggers, createWifiTrigger('Annex')];
+    const phone = await startPhone({ events: [{ ...office, triggers }], state: onOfficeWifi });
+    await phone.restartProcess(getTimeMs('09:40'));
+    expect(getData(phone).notices).toEqual([]);
+  });
+
+  test("does not carry a pause into the next day's window", async () => {
+    const phone = await startPhone({ events: [office], time: '10:00' });
+    await chooseProfile(phone, 'loud');
+    await phone.restartProcess(getTimeMs('10:00', 1));
+    expect(getActiveProfileId(phone)).toBe('work');
+  });
+});
+
+test('setting the clock is not recorded as downtime', async () => {
+  const phone = await startPhone({ events: [office] });
+  await phone.changeState({ clockOffsetMs: getTimeMs('12:00') });
+  await phone.engine.handleClockChange();
+  expect([getActiveProfileId(phone), getData(phone).notices]).toEqual(['work', []]);
+});
+
+test('setting the clock back ends a window that has not opened yet', async () => {
+  const phone = await startPhone({ events: [office], time: '10:00' });
+  await phone.changeState({ clockOffsetMs: getTimeMs('08:00') });
+  await phone.engine.handleClockChange();
+  expect(getActiveProfileId(phone)).toBe('home');
+});
+
+test('a scan from before an NFC event was enabled does not toggle it', async () => {
+  const scans = [{ tagId: 'desk', at: new Date(getTimeMs('07:59')).toISOString() }];
+  const phone = await startPhone({
+    events: [
+      {
+        ...office,
+        state: 'stopped',
+        triggers: [{ type: 'nfc', params: { tagIds: ['desk'], durationSec: null } }],
+      },
+    ],
+    state: { readings: { nfc: { scans } } },
+  });
+  await phone.engine.setEventEnabled('office', true);
+  expect(getEventState(phone, 'office')).toBe('waiting');
+});

@@ -14,6 +14,7 @@ export const spacing = {
 } as const;
 
 export const radii = {
+  xs: 6,
   sm: 8,
   md: 12,
   control: 16,
@@ -41,6 +42,7 @@ export const sizes = {
   icon: { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 },
   tile: { xs: 24, sm: 40, md: 46, lg: 56, xl: 76 },
   toggle: { width: 46, height: 28, thumb: 20 },
+  dayBar: { hero: 8, chart: 28 },
   sheetHandle: { width: 40, height: 4 },
 } as const;
 

@@ -15,6 +15,8 @@ export type Palette = {
   accent: string;
   /** Background of the active-profile card and of toasts. */
   hero: string;
+  /** The part of the card's day bar in which no profile is active. */
+  heroTrack: string;
   /** Backdrop of sheets, dialogs and the navigation panel. */
   overlay: string;
   /** Icon drawn on a profile colour. */
@@ -32,6 +34,7 @@ const light: Palette = {
   border: '#E2E6DE',
   accent: '#C4F25C',
   hero: '#171C21',
+  heroTrack: '#3A434D',
   overlay: 'rgba(10, 14, 20, 0.55)',
   glyph: '#FFFFFF',
   switchTrackOff: '#8A949E',
@@ -63,6 +66,7 @@ const dark: Palette = {
   border: '#2B374D',
   accent: '#C4F25C',
   hero: '#263249',
+  heroTrack: '#475672',
   overlay: 'rgba(3, 6, 12, 0.65)',
   glyph: '#FFFFFF',
   switchTrackOff: '#475672',

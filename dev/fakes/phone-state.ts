@@ -8,6 +8,8 @@ import type { StatusNotification, UserActionNotification } from '@/ports/notific
 import type { PermissionId, ShizukuState } from '@/ports/permissions';
 import type { Unsubscribe } from '@/ports/unsubscribe';
 
+export type Readings = { [Type in SourceType]?: Reading<Type> | null };
+
 /** Everything about the fake phone that outlives the app's process. It is plain JSON. */
 export type PhoneState = {
   apiLevel: number;
@@ -15,6 +17,8 @@ export type PhoneState = {
 
   /** Added to the base clock. */
   clockOffsetMs: number;
+  /** Whether the base clock of the browser's phone follows real time. */
+  isClockRunning: boolean;
   alarmMs: number | null;
   isAlarmArmed: boolean;
   isBackgroundRequired: boolean;
@@ -24,7 +28,9 @@ export type PhoneState = {
   unsupportedSettings: SettingKey[];
 
   /** A missing or null reading is "no answer". */
-  readings: { [Type in SourceType]?: Reading<Type> | null };
+  readings: Readings;
+  /** The connections that return when their radio is switched on again. */
+  suspendedReadings: Pick<Readings, 'wifi' | 'bluetooth'>;
   deniedSources: SourceType[];
   unsupportedSources: SourceType[];
 
@@ -35,6 +41,11 @@ export type PhoneState = {
 
   catalogs: Record<'apps' | 'bluetoothDevices' | 'calendars' | 'sounds' | 'images', CatalogItem[]>;
   backupFiles: Record<string, string>;
+  /** The text of each file in shared storage, by name. */
+  documents: Record<string, string>;
+  sharedFiles: { name: string; text: string }[];
+  /** The operation that the storage of the browser's phone rejects. */
+  storageFailure: 'read' | 'write' | null;
 
   statusNotification: StatusNotification | null;
   userActionNotification: UserActionNotification | null;
@@ -54,6 +65,7 @@ const DEFAULT_PHONE_STATE: PhoneState = {
   apiLevel: 36,
   locale: { languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 },
   clockOffsetMs: 0,
+  isClockRunning: false,
   alarmMs: null,
   isAlarmArmed: false,
   isBackgroundRequired: false,
@@ -61,6 +73,7 @@ const DEFAULT_PHONE_STATE: PhoneState = {
   deniedSettings: [],
   unsupportedSettings: [],
   readings: {},
+  suspendedReadings: {},
   deniedSources: [],
   unsupportedSources: [],
   deniedPermissions: [],
@@ -68,6 +81,9 @@ const DEFAULT_PHONE_STATE: PhoneState = {
   grantsRequests: true,
   catalogs: { apps: [], bluetoothDevices: [], calendars: [], sounds: [], images: [] },
   backupFiles: {},
+  documents: {},
+  sharedFiles: [],
+  storageFailure: null,
   statusNotification: null,
   userActionNotification: null,
   alerts: [],

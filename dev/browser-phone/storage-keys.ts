@@ -1,0 +1,2 @@
+/** Holds the `PhoneState`, beside the app's own keys. */
+export const PHONE_STATE_KEY = 'simulator.phone';

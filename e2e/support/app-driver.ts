@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+
+import type { ManualSource } from '@/domain/activation-log';
+import type { AppData } from '@/domain/app-data';
+import type { SettingValues, SettingWrite } from '@/domain/settings/setting-values';
+import type { Reading, SourceType } from '@/domain/triggers/source-state';
+import type { LaunchOrigin } from '@/ports/app-window';
+
+import type {} from '../../dev/browser-phone/browser-phone';
+import type { DialogAnswers, DialogKind } from '../../dev/browser-phone/dialog-controller';
+import { PHONE_STATE_KEY } from '../../dev/browser-phone/storage-keys';
+import type { PhoneState } from '../../dev/fakes/phone-state';
+import { type InitialStorage, setInitialStorage } from './initial-storage';
+import { type ViewportName, VIEWPORTS } from './viewports';
+
+export type OpenOptions = InitialStorage & {
+  route?: string;
+  viewport?: ViewportName;
+  /** What opened the window; by default a link did. */
+  origin?: LaunchOrigin;
+};
+
+/** Controls the fake phone under the app. Each action resolves once the engine is idle. */
+export class AppDriver {
+  constructor(private readonly page: Page) {}
+
+  async open({
+    route = '/',
+    viewport,
+    origin,
+    state,
+    ...options
+  }: OpenOptions = {}): Promise<void> {
+    if (viewport) await this.setViewport(viewport);
+    await setInitialStorage(this.page, {
+      ...options,
+      state: { launchOrigin: origin ?? null, ...state },
+    });
+    await this.page.goto(route);
+    await this.waitUntilIdle();
+  }
+
+  /** Restarts the process. With `time`, the phone was off until then and no alarm fired. */
+  async restart({
+    route = '/',
+    origin,
+    time,
+  }: Pick<OpenOptions, 'route' | 'origin' | 'time'> = {}): Promise<void> {
+    await this.waitUntilIdle();
+    await this.page.evaluate(
+      (changes) => {
+        window.phone.engine.stop();
+        window.phone.updateState(changes);
+      },
+      {
+        isWindowInFront: true,
+        ...(time && { clockOffsetMs: Date.parse(time), isAlarmArmed: false }),
+      },
+    );
+    if (origin) await storeLaunchOrigin(this.page, origin);
+    await this.page.goto(route);
+    await this.waitUntilIdle();
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.page.waitForFunction(() => 'phone' in window);
+    await this.page.evaluate(() => window.phone.engine.waitUntilIdle());
+  }
+
+  setViewport(name: ViewportName): Promise<void> {
+    return this.page.setViewportSize(VIEWPORTS[name]);
+  }
+
+  /** Opens the running app's window again; null is a return from the recent apps. */
+  launchFrom(origin: LaunchOrigin | null): Promise<void> {
+    return this.page.evaluate((origin) => window.phone.launchApp(origin), origin);
+  }
+
+  advanceClockBy(durationMs: number): Promise<void> {
+    return this.page.evaluate(
+      (durationMs) =>
+        window.phone.clock.advanceTo(window.phone.services.clock.getNowMs() + durationMs),
+      durationMs,
+    );
+  }
+
+  /** `time` is local, such as 2027-01-11T17:00. */
+  advanceClockTo(time: string): Promise<void> {
+    return this.page.evaluate((atMs) => window.phone.clock.advanceTo(atMs), Date.parse(time));
+  }
+
+  /** A null `reading` is "no answer". */
+  setReading<Type extends SourceType>(type: Type, reading: Reading<Type> | null): Promise<void> {
+    return this.page.evaluate(({ type, reading }) => window.phone.setReading(type, reading), {
+      type: type as SourceType,
+      reading: reading as Reading<SourceType> | null,
+    });
+  }
+
+  changeState(changes: Partial<PhoneState>): Promise<void> {
+    return this.page.evaluate((changes) => window.phone.changeState(changes), changes);
+  }
+
+  activateProfile(profileId: string, source: ManualSource = 'manual'): Promise<void> {
+    return this.page.evaluate(
+      ({ profileId, source }) => window.phone.engine.activateProfile(profileId, { source }),
+      { profileId, source },
+    );
+  }
+
+  /** The next dialog of this kind returns `answer` without being shown. */
+  queueAnswer<Kind extends DialogKind>(kind: Kind, answer: DialogAnswers[Kind]): Promise<void> {
+    return this.page.evaluate(
+      ({ kind, answer }) => window.phone.dialogs.queueAnswer(kind, answer),
+      {
+        kind: kind as DialogKind,
+        answer: answer as DialogAnswers[DialogKind],
+      },
+    );
+  }
+
+  async getState(): Promise<PhoneState> {
+    await this.waitUntilIdle();
+    return this.page.evaluate(() => window.phone.getState());
+  }
+
+  async getDeviceValues(): Promise<SettingValues> {
+    return (await this.getState()).deviceValues;
+  }
+
+  /** The successful device writes of the present process. */
+  async getWrites(): Promise<SettingWrite[]> {
+    await this.waitUntilIdle();
+    return this.page.evaluate(() => window.phone.writes);
+  }
+
+  async getData(): Promise<AppData> {
+    await this.waitUntilIdle();
+    return this.page.evaluate(() => window.phone.engine.store.getSnapshot().context.data);
+  }
+}
+
+/** Bypasses the running phone, whose launch listener would take `launchOrigin` at once. */
+function storeLaunchOrigin(page: Page, launchOrigin: LaunchOrigin): Promise<void> {
+  return page.evaluate(
+    ({ key, launchOrigin }) =>
+      localStorage.setItem(key, JSON.stringify({ ...window.phone.getState(), launchOrigin })),
+    { key: PHONE_STATE_KEY, launchOrigin },
+  );
+}

@@ -8,7 +8,13 @@ export function createIntegerSchema(min: number, max: number): z.ZodNumber {
   return z.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 }
 
-export const idSchema = z.string().min(1).max(100);
+/** Ids are keys of stored records, so a name that every object inherits cannot be one. */
+export const idSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .refine((id) => !(id in Object.prototype), 'This id is reserved');
+
 export const timestampSchema = z.iso.datetime({ offset: true });
 export const percentSchema = createIntegerSchema(0, 100);
 

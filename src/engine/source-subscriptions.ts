@@ -35,12 +35,22 @@ export function createSourceSubscriptions(
   const signalCounts = new Map<SourceType, number>();
   let states: SourceStates = {};
 
-  function subscribeToSource(type: SourceType, triggers: readonly Trigger[]): void {
+  /** A source that refuses the subscription is still read by each check. */
+  function listenToSource(type: SourceType, triggers: readonly Trigger[]): Unsubscribe {
     const params = triggers.map((trigger) => trigger.params) as TriggerParams<SourceType>[];
-    const unsubscribe = triggerSource.subscribe(type, params, (state) => {
-      signalCounts.set(type, (signalCounts.get(type) ?? 0) + 1);
-      onSignal(type, state);
-    });
+    try {
+      return triggerSource.subscribe(type, params, (state) => {
+        signalCounts.set(type, (signalCounts.get(type) ?? 0) + 1);
+        onSignal(type, state);
+      });
+    } catch (error) {
+      console.warn(`subscribe(${type}) failed`, error);
+      return () => undefined;
+    }
+  }
+
+  function subscribeToSource(type: SourceType, triggers: readonly Trigger[]): void {
+    const unsubscribe = listenToSource(type, triggers);
     // The old subscription ends last, so that the source keeps running in between.
     subscriptions.get(type)?.unsubscribe();
     subscriptions.set(type, { triggers, unsubscribe });

@@ -43,12 +43,10 @@ const profileIdArbitrary = fc.constantFrom(...PROFILE_IDS);
 const triggerArbitrary: fc.Arbitrary<TriggerSeed> = fc.oneof(
   fc.tuple(hourArbitrary, hourArbitrary).map(([start, end]) => createWindow(start, end)),
   ssidArbitrary.map(createWifiTrigger),
-  fc
-    .integer({ min: 10, max: 90 })
-    .map((maxPct) => ({
-      type: 'battery' as const,
-      params: { minPct: 0, maxPct, charging: 'any' as const },
-    })),
+  fc.integer({ min: 10, max: 90 }).map((maxPct) => ({
+    type: 'battery' as const,
+    params: { minPct: 0, maxPct, charging: 'any' as const },
+  })),
 );
 
 const eventArbitrary = fc.record({

@@ -6,6 +6,7 @@ import { radii, sizes, spacing, useThemedStyles, type Palette } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useModalVisibilityStyle } from './modal-visibility';
 
 type ConfirmDialogProps = {
   isOpen: boolean;
@@ -32,6 +33,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const styles = useThemedStyles(createStyles);
+  const visibilityStyle = useModalVisibilityStyle();
   if (!isOpen) return null;
   return (
     <Modal
@@ -41,7 +43,7 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <SafeAreaView style={styles.backdrop}>
+      <SafeAreaView style={[styles.backdrop, visibilityStyle]}>
         <Pressable
           role="button"
           aria-label="Close"

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { durations } from '@/theme';
 
+import { useModalVisibilityStyle } from './modal-visibility';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export type SheetFrameProps = SheetPanelProps & {
@@ -18,6 +19,7 @@ export type SheetFrameProps = SheetPanelProps & {
  */
 export function SheetFrame(props: SheetFrameProps): ReactElement | null {
   const { isOpen, onClose, onClosed } = props;
+  const visibilityStyle = useModalVisibilityStyle();
 
   // The closing animation shows the last open content, since callers clear their state on close.
   const [lastOpenProps, setLastOpenProps] = useState(isOpen ? props : null);
@@ -49,7 +51,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
         <KeyboardAvoidingView
           behavior="padding"
           aria-hidden={isClosing}
-          style={[styles.frame, isClosing && styles.closing]}
+          style={[styles.frame, visibilityStyle, isClosing && styles.closing]}
         >
           <SheetPanel isOpen={isOpen} onClose={onClose} isFullHeight={isFullHeight}>
             {children}

@@ -1,1 +1,2 @@
+export { Activator } from './view/Activator';
 export { ActivatorPage } from './view/ActivatorPage';

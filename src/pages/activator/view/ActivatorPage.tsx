@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Sheet } from '@/components/Sheet';
+import { returnToEditor } from '@/pages/common/returnToEditor';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
 
+import { Activator } from './Activator';
+
+/** The Activator opened inside the app, over the screen that opened it. */
 export function ActivatorPage(): ReactElement {
-  return (
-    <Sheet isOpen title="Switch profile" onClose={useCloseScreen()}>
-      {null}
-    </Sheet>
-  );
+  return <Activator onDismiss={useCloseScreen()} onOpenEditor={returnToEditor} />;
 }

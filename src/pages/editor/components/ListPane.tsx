@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { ProfileFan } from '@/components/ProfileFan';
-import { Screen } from '@/components/Screen';
+import { usePreference } from '../business/usePreference';
+import { EventList } from './EventList';
+import { ProfileList } from './ProfileList';
 
 export function ListPane(): ReactElement {
-  return (
-    <Screen title="Profiles" titleVariant="title">
-      <EmptyState illustration={<ProfileFan />} title="No profiles yet" />
-    </Screen>
-  );
+  const [view] = usePreference('editorView');
+  return view === 'profiles' ? <ProfileList /> : <EventList />;
 }

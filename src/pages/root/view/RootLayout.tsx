@@ -1,14 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
-
-import { useApp } from '@/hooks/useApp';
-import { useEngineState } from '@/hooks/useEngineState';
+import type { ReactElement } from 'react';
 
 import { AppProviders } from '../components/AppProviders';
-import { RootStack } from '../components/RootStack';
+import { WindowContent } from '../components/WindowContent';
 
 export function RootLayout(): ReactElement {
-  const { engine } = useApp();
-  const isLoaded = useEngineState((state) => state.isLoaded);
-  useEffect(() => void engine.start(), [engine]);
-  return <AppProviders>{isLoaded && <RootStack />}</AppProviders>;
+  return (
+    <AppProviders>
+      <WindowContent />
+    </AppProviders>
+  );
 }

@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/Touchable';
+import { type Palette, radii, sizes, spacing, useThemedStyles } from '@/theme';
+
+import { DragHandle } from './DragHandle';
+
+export type RowPosition = {
+  index: number;
+  rowCount: number;
+  onMove: (fromIndex: number, toIndex: number) => void;
+};
+
+/** What a list passes to each of its rows. */
+export type RowProps = {
+  id: string;
+  isSelected: boolean;
+  /** Undefined when the row cannot be moved. */
+  position: RowPosition | undefined;
+  onOpen: (id: string) => void;
+  onOpenMenu: (id: string) => void;
+};
+
+type ItemCardProps = RowProps & {
+  testID: string;
+  /** One touch target wide. It is drawn over the pressable card, so that controls never nest. */
+  control?: ReactElement;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+function listMoveActions({ index, rowCount }: RowPosition) {
+  return [
+    { name: 'moveUp', label: 'Move up', toIndex: index - 1 },
+    { name: 'moveDown', label: 'Move down', toIndex: index + 1 },
+  ].filter(({ toIndex }) => toIndex >= 0 && toIndex < rowCount);
+}
+
+export function ItemCard(props: ItemCardProps): ReactElement {
+  const { id, isSelected, position, onOpen, onOpenMenu, testID, control, footer, children } = props;
+  const styles = useThemedStyles(createStyles);
+  const moveActions = position ? listMoveActions(position) : [];
+  const controlsWidth = [control, position].filter(Boolean).length * sizes.touchTarget;
+
+  function runAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    const moveAction = moveActions.find(({ name }) => name === actionName);
+    if (moveAction) position?.onMove(position.index, moveAction.toIndex);
+    else onOpenMenu(id);
+  }
+
+  return (
+    <View testID={testID} style={styles.row}>
+      <Touchable
+        accessibilityState={{ selected: isSelected }}
+        accessibilityActions={[{ name: 'longpress', label: 'More options' }, ...moveActions]}
+        onAccessibilityAction={runAction}
+        onPress={() => onOpen(id)}
+        onLongPress={() => onOpenMenu(id)}
+        style={styles.card}
+      >
+        <View style={[styles.header, { marginRight: controlsWidth }]}>{children}</View>
+        {footer}
+      </Touchable>
+      {isSelected && <View testID="selection-outline" style={styles.outline} />}
+      <View style={[styles.controls, !position && styles.controlsInset]}>
+        {control}
+        {position && <DragHandle />}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    row: { marginBottom: spacing.gap },
+    card: {
+      gap: spacing.md,
+      padding: spacing.md,
+      borderRadius: radii.card,
+      borderWidth: sizes.border,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    outline: {
+      ...StyleSheet.absoluteFill,
+      borderRadius: radii.card,
+      borderWidth: sizes.borderStrong,
+      borderColor: colors.text.accent,
+      pointerEvents: 'none',
+    },
+    controls: { position: 'absolute', top: spacing.md, right: 0, flexDirection: 'row' },
+    controlsInset: { right: spacing.row },
+  });

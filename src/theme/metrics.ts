@@ -39,6 +39,7 @@ export const sizes = {
   sheetMaxWidth: 560,
   dialogMaxWidth: 400,
   headerButtonMinWidth: 120,
+  segmentedControlMinWidth: 208,
   icon: { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 },
   tile: { xs: 24, sm: 40, md: 46, lg: 56, xl: 76 },
   toggle: { width: 46, height: 28, thumb: 20 },

@@ -1,0 +1,1 @@
+export { NewProfilePage as default } from '@/pages/profile-detail';

@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import { type Control, Controller, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { NameField } from '@/components/NameField';
+import { ProfileIcon } from '@/components/ProfileIcon';
+import { Touchable } from '@/components/Touchable';
+import type { ProfileDraft } from '@/domain/profiles/profile';
+import { sizes, spacing } from '@/theme';
+
+import { AppearanceSheet } from './AppearanceSheet';
+
+export function NameAndIconRow({ control }: { control: Control<ProfileDraft> }): ReactElement {
+  const { field: icon } = useController({ control, name: 'icon' });
+  const { field: color } = useController({ control, name: 'color' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
+
+  return (
+    <View style={styles.row}>
+      <Touchable aria-label="Change icon" onPress={openSheet}>
+        <ProfileIcon icon={icon.value} color={color.value} size="lg" />
+      </Touchable>
+      <Controller
+        control={control}
+        name="name"
+        render={({ field, fieldState }) => (
+          <NameField
+            ref={field.ref}
+            placeholder="Profile name"
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Touchable aria-label="Icon & colour" onPress={openSheet} style={styles.pill}>
+        <Badge label="Icon & colour" />
+      </Touchable>
+      <AppearanceSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        icon={icon.value}
+        color={color.value}
+        onChangeIcon={icon.onChange}
+        onChangeColor={color.onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    padding: spacing.row,
+  },
+  pill: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

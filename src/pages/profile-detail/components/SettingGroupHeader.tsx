@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import { WarningBadge } from '@/components/WarningBadge';
+
+import type { GroupSummary } from '../business/group-summary';
+import type { SettingGroup } from '../business/setting-groups';
+
+const WARNING_LABEL = 'Needs attention';
+
+type SettingGroupHeaderProps = {
+  group: SettingGroup;
+  summary: GroupSummary;
+  isExpanded: boolean;
+  onPress: () => void;
+};
+
+export function SettingGroupHeader({
+  group: { title, icon },
+  summary: { text, hasOwnValues, hasWarning },
+  isExpanded,
+  onPress,
+}: SettingGroupHeaderProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={[title, text, hasWarning && WARNING_LABEL].filter(Boolean).join(', ')}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+    >
+      <Row>
+        <Icon name={icon} tone="secondary" />
+        <AppText variant="rowTitle" style={styles.title}>
+          {title}
+        </AppText>
+        {hasWarning && <WarningBadge label={WARNING_LABEL} />}
+        <View style={styles.summary}>
+          {hasOwnValues ? (
+            <Badge label={text} tone="accent" />
+          ) : (
+            <AppText tone="secondary" numberOfLines={1}>
+              {text}
+            </AppText>
+          )}
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" tone="secondary" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 }, summary: { maxWidth: '40%' } });

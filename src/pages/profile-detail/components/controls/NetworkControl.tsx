@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+
+import { Sheet } from '@/components/Sheet';
+
+import { ClearableRow } from './ClearableRow';
+import { NetworkChoices } from './NetworkChoices';
+import { NetworkNameForm } from './NetworkNameForm';
+import type { SettingControlProps } from './setting-control';
+
+export function NetworkControl({
+  row,
+  value,
+  onChange,
+}: SettingControlProps<string>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function chooseNetwork(ssid: string): void {
+    onChange(ssid);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <ClearableRow
+        {...row}
+        isSet={value !== undefined}
+        onPress={() => setIsOpen(true)}
+        onClear={() => onChange(undefined)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={row.label}
+        subtitle="A network that this phone has joined before"
+      >
+        <NetworkChoices value={value} onChoose={chooseNetwork} />
+        <NetworkNameForm onChoose={chooseNetwork} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditProfilePage } from './view/EditProfilePage';
+export { NewProfilePage } from './view/NewProfilePage';

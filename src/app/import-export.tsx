@@ -1,0 +1,1 @@
+export { ImportExportPage as default } from '@/pages/import-export';

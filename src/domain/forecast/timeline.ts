@@ -1,11 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
+import sortBy from 'lodash/sortBy';
 
 import type { Activation } from '../activation-log';
 import type { Interval } from '../triggers/intervals';
 import { type ForecastPoint, type ProfileSpan, toSpans } from './forecast';
 
 export const FORECAST_DAY_COUNT = 7;
+const MAX_DRAWN_SPAN_COUNT = 48;
 
 /** A local day, which has 23 or 25 hours when daylight saving starts or ends. */
 export type TimelineDay = Interval & {
@@ -45,6 +47,12 @@ export function getTimelineDay(timeline: readonly ProfileSpan[], dayMs: number):
   const endMs = getDayStartMs(dayMs, 1);
   const spans = timeline.filter((span) => span.startMs < endMs && span.endMs > startMs);
   return { startMs, endMs, spans };
+}
+
+/** The day's spans in order, without the shortest when there are too many to draw. */
+export function listDrawnSpans({ spans }: TimelineDay): ProfileSpan[] {
+  const longestFirst = sortBy(spans, ({ startMs, endMs }) => startMs - endMs);
+  return sortBy(longestFirst.slice(0, MAX_DRAWN_SPAN_COUNT), ({ startMs }) => startMs);
 }
 
 /** The position of `atMs` on the day's clock face, from 0 to 1, so that all days share one axis. */

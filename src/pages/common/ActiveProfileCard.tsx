@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { ProfileIcon } from '@/components/ProfileIcon';
 import { Touchable } from '@/components/Touchable';
 import { canResumeEvents, getActiveProfile } from '@/domain/automation-status';
 import { getActiveCause } from '@/domain/explanation/active-cause';
@@ -18,6 +16,7 @@ import { formatActiveCause } from '@/text/cause-text';
 import { NO_ACTIVE_PROFILE } from '@/text/status-text';
 import { type Palette, radii, spacing, useThemedStyles } from '@/theme';
 
+import { ProfileTile } from './ProfileTile';
 import { TodayOutlook } from './TodayOutlook';
 
 /** `opensWhy` is false on the Why screen itself. */
@@ -48,11 +47,7 @@ export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): 
       )}
       <View style={styles.header}>
         <View style={styles.identity}>
-          {profile ? (
-            <ProfileIcon icon={profile.icon} color={profile.color} size="lg" />
-          ) : (
-            <IconTile icon="options" size="lg" tone="secondary" />
-          )}
+          <ProfileTile profile={profile} size="lg" />
           <View accessible style={styles.text}>
             {profile && (
               <AppText variant="secondary" tone="onHeroSecondary">

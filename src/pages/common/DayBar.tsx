@@ -1,50 +1,48 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { indexById } from '@/domain/collections';
-import { getDayFraction, type TimelineDay } from '@/domain/forecast/timeline';
-import type { Profile } from '@/domain/profiles/profile';
-import { radii, sizes, spacing, useTheme } from '@/theme';
+import type { ProfileSpan } from '@/domain/forecast/forecast';
+import { getDayFraction, listDrawnSpans, type TimelineDay } from '@/domain/forecast/timeline';
+import { sizes } from '@/theme';
 
 import { NowMarker } from './NowMarker';
 
 type DayBarProps = {
   day: TimelineDay;
-  profiles: readonly Profile[];
-  variant: 'hero' | 'chart';
-  hasNowMarker: boolean;
+  height: number;
+  /** Marks the present in this colour. */
+  markerColor?: string;
+  renderSpan: (span: ProfileSpan, widthFraction: number) => ReactElement;
 };
 
-/** A day's spans in their profiles' colours, on a 24-hour axis. It is decorative. */
-export function DayBar({ day, profiles, variant, hasNowMarker }: DayBarProps): ReactElement {
-  const { colors } = useTheme();
-  const emptyColor = variant === 'hero' ? colors.heroTrack : colors.subtle;
+/** Lays out a day's spans on a 24-hour axis. */
+export function DayBar({ day, height, markerColor, renderSpan }: DayBarProps): ReactElement {
   return (
-    <View aria-hidden style={styles.bar}>
-      <View style={{ height: sizes.dayBar[variant] }}>
-        {day.spans.map(({ startMs, endMs, profileId }) => {
-          const profile = profileId === null ? undefined : indexById(profiles).get(profileId);
-          const start = getDayFraction(startMs, day);
-          const width = Math.max(getDayFraction(endMs, day) - start, 0);
-          return (
-            <View
-              key={startMs}
-              style={[styles.slot, { left: `${start * 100}%`, width: `${width * 100}%` }]}
-            >
-              <View style={[styles.span, { backgroundColor: profile?.color ?? emptyColor }]} />
-            </View>
-          );
-        })}
-      </View>
-      {hasNowMarker && (
-        <NowMarker day={day} color={colors.text[variant === 'hero' ? 'onHero' : 'primary']} />
-      )}
+    <View style={{ height }}>
+      {listDrawnSpans(day).map((span) => {
+        const start = getDayFraction(span.startMs, day);
+        // A span within a repeated daylight-saving hour can end before it starts on this axis.
+        const width = Math.max(getDayFraction(span.endMs, day) - start, 0);
+        return (
+          <View
+            key={span.startMs}
+            style={[styles.slot, { left: `${start * 100}%`, width: `${width * 100}%` }]}
+          >
+            {renderSpan(span, width)}
+          </View>
+        );
+      })}
+      {markerColor !== undefined && <NowMarker day={day} color={markerColor} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingVertical: spacing.xs },
-  slot: { position: 'absolute', top: 0, bottom: 0, paddingHorizontal: sizes.border },
-  span: { flex: 1, minWidth: sizes.borderStrong, borderRadius: radii.xs },
+  slot: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    minWidth: sizes.dayBar.minSpanWidth,
+    paddingHorizontal: sizes.border,
+  },
 });

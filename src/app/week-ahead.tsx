@@ -1,0 +1,1 @@
+export { WeekAheadPage as default } from '@/pages/week-ahead';

@@ -1,0 +1,50 @@
+import type { AutomationEvent } from '../events/event';
+import { getLayerSettings } from '../layers/layer-context';
+import type { Profile } from '../profiles/profile';
+import { getSettingKeys, type SettingKey } from '../settings/setting-values';
+import type { Trigger } from '../triggers/trigger';
+import type { StartProblem } from './finding';
+import {
+  findStartProblem,
+  getEventSchedule,
+  type IsSupported,
+  needsEveryTrigger,
+} from './start-problems';
+import { getTriggerKey, type WeeklySchedule } from './weekly-schedule';
+
+/** An event with the facts about it that several checks need. */
+export type CheckedEvent = {
+  event: AutomationEvent;
+  startProblem: StartProblem | undefined;
+  /** The triggers without which it cannot match. */
+  requiredTriggers: readonly Trigger[];
+  schedule: WeeklySchedule;
+  /** With `schedule`, these conditions are exactly when it matches. */
+  conditionKeys: string[];
+  /** The settings of its start profile. */
+  settingKeys: SettingKey[];
+};
+
+function listConditionKeys(event: AutomationEvent, triggers: readonly Trigger[]): string[] {
+  const sourceKeys = triggers.filter(({ type }) => type !== 'time').map(getTriggerKey);
+  if (needsEveryTrigger(event, triggers) || sourceKeys.length === 0) return sourceKeys;
+  // Alternatives form one condition.
+  return [triggers.map(getTriggerKey).sort().join()];
+}
+
+export function createCheckedEvent(
+  event: AutomationEvent,
+  allTriggers: readonly Trigger[],
+  profiles: readonly Profile[],
+  isSupported: IsSupported,
+): CheckedEvent {
+  const triggers = allTriggers.filter(({ enabled }) => enabled);
+  return {
+    event,
+    startProblem: findStartProblem(event, triggers, isSupported),
+    requiredTriggers: needsEveryTrigger(event, triggers) ? triggers : [],
+    schedule: getEventSchedule(event, triggers),
+    conditionKeys: listConditionKeys(event, triggers),
+    settingKeys: getSettingKeys(getLayerSettings(event.startProfileId, profiles)),
+  };
+}

@@ -1,0 +1,51 @@
+import { indexById } from '../collections';
+import { getLayerSettings } from '../layers/layer-context';
+import { type CheckContext, listTriggerNeeds, type TriggerNeed } from './check-context';
+import type { CheckedEvent } from './checked-event';
+import type { EventProblem } from './finding';
+import { findPermanentWinner } from './outranking';
+
+/** Without undo, "when Wi-Fi is on, switch it off" is a deliberate rule and does not loop. */
+export function isSelfDefeating({ event, trigger }: TriggerNeed): boolean {
+  return trigger.type !== 'radio' || event.undoPrevious;
+}
+
+/** Another event that changes one of the same settings for good replaces the profile in time. */
+function leavesProfileOn({ event, settingKeys }: CheckedEvent, context: CheckContext): boolean {
+  if (event.undoPrevious || event.endProfileId !== null || settingKeys.length === 0) return false;
+  return !settingKeys.some((key) =>
+    context.lastingWriters
+      .get(key)
+      ?.some(
+        ({ eventId, profileId }) => eventId !== event.id && profileId !== event.startProfileId,
+      ),
+  );
+}
+
+/** The most fundamental problem; fixing it often changes the others. */
+export function findEventProblem(
+  checked: CheckedEvent,
+  context: CheckContext,
+): EventProblem | undefined {
+  const { event, startProblem } = checked;
+  if (startProblem) return startProblem;
+  const profile = event.startProfileId && indexById(context.profiles).get(event.startProfileId);
+  if (!profile) return undefined;
+
+  const winner = findPermanentWinner(checked, context.rivalIndex);
+  if (winner) return { type: 'outranked', winnerName: winner.event.name };
+
+  const settings = getLayerSettings(profile.id, context.profiles);
+  const need = listTriggerNeeds(checked).find(
+    ({ setting }) => settings[setting.key] === setting.value,
+  );
+  if (need) {
+    const blocked = { setting: need.setting, triggerType: need.trigger.type };
+    return isSelfDefeating(need)
+      ? { type: 'blocksOwnTrigger', profileName: profile.name, ...blocked }
+      : undefined;
+  }
+  return leavesProfileOn(checked, context)
+    ? { type: 'profileStaysOn', profileName: profile.name }
+    : undefined;
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useScreenContentStyle } from '@/components/useScreenContentStyle';
+import { groupHistoryByDay, type HistoryItem } from '@/domain/explanation/history';
+import { useEngineState } from '@/hooks/useEngineState';
+import { useLocale } from '@/hooks/useLocale';
+import { useTodayMs } from '@/hooks/useTodayMs';
+import { useCloseScreen } from '@/pages/common/useCloseScreen';
+import { formatDay } from '@/text/time-text';
+import { spacing } from '@/theme';
+
+import { LogEntryRow } from '../components/LogEntryRow';
+import { NoticeBanner } from '../components/NoticeBanner';
+
+const INITIAL_ROW_COUNT = 20;
+
+function renderItem({
+  item,
+  index,
+  section,
+}: SectionListRenderItemInfo<HistoryItem>): ReactElement {
+  if (item.type === 'notice') return <NoticeBanner notice={item.notice} />;
+  return (
+    <LogEntryRow
+      entry={item.entry}
+      isFirst={section.data[index - 1]?.type !== 'entry'}
+      isLast={section.data[index + 1]?.type !== 'entry'}
+    />
+  );
+}
+
+export function HistoryPage(): ReactElement {
+  const closeScreen = useCloseScreen();
+  const contentStyle = useScreenContentStyle();
+  const locale = useLocale();
+  const todayMs = useTodayMs();
+  const log = useEngineState(({ data }) => data.log);
+  const notices = useEngineState(({ data }) => data.notices);
+  const sections = groupHistoryByDay(log, notices).map(({ dayMs, items }) => ({
+    key: String(dayMs),
+    dayMs,
+    data: items,
+  }));
+
+  return (
+    <Screen title="History" onBack={closeScreen} isScrollable={false}>
+      <SectionList
+        sections={sections}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        renderSectionHeader={({ section }) => (
+          <SectionLabel>{formatDay(section.dayMs, todayMs, locale)}</SectionLabel>
+        )}
+        renderSectionFooter={() => <View style={styles.sectionFooter} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        // Makes the list a keyboard stop, since its rows hold no controls.
+        tabIndex={0}
+        contentContainerStyle={[contentStyle, styles.content]}
+        ListEmptyComponent={
+          <EmptyState
+            icon="time"
+            title="Nothing has happened yet"
+            description="Each time you or an event switch a profile, it shows here with the reason."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 0 }, sectionFooter: { height: spacing.gap } });

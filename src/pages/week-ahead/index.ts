@@ -1,0 +1,1 @@
+export { WeekAheadPage } from './view/WeekAheadPage';

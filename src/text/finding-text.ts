@@ -1,0 +1,91 @@
+import type { EventProblem, Finding, ProfileProblem } from '@/domain/setup-check/finding';
+import type { TriggerType } from '@/domain/triggers/trigger';
+import type { PermissionId } from '@/ports/permissions';
+
+import { formatNames } from './list-text';
+import { PERMISSION_TEXTS } from './permission-text';
+import { formatSettingSummary } from './setting-text';
+import { formatDuration } from './time-text';
+import { TRIGGER_TYPE_TEXTS } from './trigger-text';
+
+/** `title` says what goes wrong; `message` says why, and how to fix it. */
+export type FindingText = { title: string; message: string };
+
+function getTypeLabel(type: TriggerType): string {
+  return TRIGGER_TYPE_TEXTS[type].label;
+}
+
+export function formatEventProblem(problem: EventProblem, eventName: string): FindingText {
+  const title = `${eventName} can never start`;
+  switch (problem.type) {
+    case 'noTriggers':
+      return { title, message: 'None of its triggers is on. Add one, or switch one on.' };
+    case 'unsupportedTrigger':
+      return {
+        title,
+        message: `This device does not support the ${getTypeLabel(problem.triggerType)} trigger. Remove it, or use another.`,
+      };
+    case 'contradiction':
+      return {
+        title,
+        message: `Its ${formatNames(problem.triggerTypes.map(getTypeLabel))} triggers ask for something impossible. Change one, or let any trigger start it.`,
+      };
+    case 'noTimeWindow':
+      return {
+        title,
+        message: 'Its times never overlap. Change them, or let any trigger start it.',
+      };
+    case 'delayTooLong':
+      return {
+        title,
+        message: `It waits ${formatDuration(problem.delaySec)}, but its time lasts only ${formatDuration(problem.windowSec)}. Shorten the start delay.`,
+      };
+    case 'outranked':
+      return {
+        title: `${eventName} never wins`,
+        message: `${problem.winnerName} runs whenever it does, and outranks it. Raise its priority, or change its triggers.`,
+      };
+    case 'profileStaysOn':
+      return {
+        title: `${problem.profileName} stays on after ${eventName} ends`,
+        message: 'Switch on “Undo when it ends”, or choose an end profile.',
+      };
+    case 'blocksOwnTrigger':
+      return {
+        title: `${eventName} defeats its own trigger`,
+        message: `${problem.profileName} turns ${formatSettingSummary(problem.setting)}, so the ${getTypeLabel(problem.triggerType)} trigger stops working. Use another trigger, or take that setting out of ${problem.profileName}.`,
+      };
+  }
+}
+
+export function formatProfileProblem(problem: ProfileProblem, profileName: string): FindingText {
+  if (problem.type === 'inaudibleRing') {
+    return {
+      title: `${profileName} rings at volume 0`,
+      message: 'Raise the ring volume, or choose Vibrate or Silent.',
+    };
+  }
+  const { eventName, setting, triggerType, isStartProfile } = problem;
+  const cause = `It turns ${formatSettingSummary(setting)}, so that event’s ${getTypeLabel(triggerType)} trigger stops working.`;
+  const fix = isStartProfile ? '' : ', or switch it back in another profile';
+  return {
+    title: `${profileName} blocks ${eventName}`,
+    message: `${cause} Set it to “No change”${fix}.`,
+  };
+}
+
+/** Without `dependantNames`, all events need the permission. */
+export function formatMissingPermission(id: PermissionId, dependantNames: string[]): FindingText {
+  const { accessName, purpose } = PERMISSION_TEXTS[id];
+  const verb = dependantNames.length === 1 ? 'needs' : 'need';
+  return {
+    title: `${formatNames(dependantNames) || 'Events'} ${verb} ${accessName}`,
+    message: purpose,
+  };
+}
+
+export function formatFinding({ subject, problem, name }: Finding): FindingText {
+  return subject === 'event'
+    ? formatEventProblem(problem, name)
+    : formatProfileProblem(problem, name);
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import type { TriggerType } from '@/domain/triggers/trigger';
+import { TRIGGER_TYPE_TEXTS } from '@/text/trigger-text';
+import { type Palette, radii, spacing, useThemedStyles } from '@/theme';
+
+const FREQUENT_TYPES: TriggerType[] = [
+  'time',
+  'location',
+  'wifi',
+  'bluetooth',
+  'calendar',
+  'battery',
+];
+
+/** One-tap shortcuts past the picker. */
+export function FrequentTypeGrid({
+  onChoose,
+}: {
+  onChoose: (type: TriggerType) => void;
+}): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.grid}>
+      {FREQUENT_TYPES.map((type) => (
+        <Touchable
+          key={type}
+          aria-label={TRIGGER_TYPE_TEXTS[type].label}
+          onPress={() => onChoose(type)}
+          style={styles.tile}
+        >
+          <Icon name={TRIGGER_TYPE_TEXTS[type].icon} size="lg" tone="accent" />
+          <AppText variant="bodyStrong" style={styles.label}>
+            {TRIGGER_TYPE_TEXTS[type].label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+    tile: {
+      flexGrow: 1,
+      flexBasis: '30%',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingVertical: spacing.row,
+      borderRadius: radii.card,
+      backgroundColor: colors.subtle,
+    },
+    label: { textAlign: 'center' },
+  });

@@ -1,0 +1,31 @@
+import { type ReactElement, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useTriggerPreviews } from '@/hooks/useTriggerPreviews';
+
+import type { EventControl } from '../business/useEventForm';
+import { IdentityCard } from './IdentityCard';
+import { MatchModeHeader } from './MatchModeHeader';
+import { TriggerList } from './TriggerList';
+
+type LiveSectionsProps = { control: EventControl; eventId: string };
+
+/** The sections that show live results, apart from the rest so that a reading renders only them. */
+export function LiveSections({ control, eventId }: LiveSectionsProps): ReactElement {
+  const triggers = useWatch({ control, name: 'triggers' });
+  const previews = useTriggerPreviews(
+    useMemo(() => triggers.filter(({ enabled }) => enabled), [triggers]),
+  );
+
+  return (
+    <>
+      <IdentityCard
+        control={control}
+        eventId={eventId}
+        matches={previews.map(({ match }) => match)}
+      />
+      <MatchModeHeader control={control} />
+      <TriggerList control={control} eventId={eventId} previews={previews} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditEventPage } from './view/EditEventPage';
+export { NewEventPage } from './view/NewEventPage';

@@ -31,7 +31,7 @@ export function createPermissions(native: SettingsModule): Permissions {
     return native.openSystemScreen(JSON.stringify([...screens, appDetails]));
   }
 
-  /** Resolves to false when Android no longer shows the prompt for `names`. */
+  /** Resolves to false when `names` are granted already or Android no longer prompts for them. */
   async function showPrompt(names: string[]): Promise<boolean> {
     const before = await native.getRuntimePermissions(names);
     if (before.granted) return false;
@@ -53,7 +53,8 @@ export function createPermissions(native: SettingsModule): Permissions {
     const definition = PERMISSION_DEFINITIONS[id];
     switch (definition.kind) {
       case 'runtime':
-        return (await showPrompt(definition.names)) ? undefined : openScreen([]);
+        if (!(await showPrompt(definition.names))) await openScreen([]);
+        return;
       case 'screen':
         return openScreen(definition.listScreens(packageName));
       case 'deviceAdmin':

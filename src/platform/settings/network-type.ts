@@ -60,7 +60,8 @@ export function createNetworkTypeHandler(device: Device): SettingHandler<Network
   return {
     getSupport: async () => ((await isShizukuReady(native)) ? 'ok' : 'requiresUserAction'),
     isInEffect,
-    read,
+    // The first command of a process can spend its timeout on starting the shell service.
+    read: async () => (await read()) ?? read(),
     async write(networkType) {
       await runPhoneCommand('set-allowed-network-types-for-users', NETWORK_MASKS[networkType]);
       return (await isInEffect(networkType)) ? 'ok' : 'requiresUserAction';

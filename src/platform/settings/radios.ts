@@ -26,9 +26,12 @@ type RadioSwitch = (isOn: boolean) => Promise<boolean>;
 
 async function switchThroughShell(device: Device, radio: Radio, isOn: boolean): Promise<boolean> {
   for (const argv of listRadioCommands(radio, isOn, device.apiLevel)) {
-    const result = await device.native.runShellCommand(argv, SHELL_TIMEOUT_MS);
-    // A command that timed out may still have taken effect, which the read-back decides.
-    if (result === null || result.exitCode === 0) return true;
+    const runCommand = () => device.native.runShellCommand(argv, SHELL_TIMEOUT_MS);
+    // The first command of a process can spend its timeout on starting the shell service.
+    const result = (await runCommand()) ?? (await runCommand());
+    // Two timeouts leave no time for the fallback.
+    if (result === null) return false;
+    if (result.exitCode === 0) return true;
   }
   return false;
 }

@@ -1,6 +1,10 @@
 import type { RingerMode } from '@/domain/settings/profile-settings';
+import type { ApplyResult } from '@/ports/device-settings';
 
-import type { RingerState } from '../../../modules/attune-device/src/settings-module';
+import type {
+  AudioRingerMode,
+  RingerState,
+} from '../../../modules/attune-device/src/settings-module';
 import { type Device, type SettingHandler, toApplyResult } from './setting-handler';
 import { waitUntil } from './wait-until';
 
@@ -18,6 +22,37 @@ export function createRingerModeHandler({ native }: Device): SettingHandler<Ring
       isExpected(await native.getRingerState()),
     );
 
+  async function endDnd(nextMode: AudioRingerMode): Promise<void> {
+    await native.setDndEnabled(false);
+    // From API 35 that ends only the app's own rule. Ring and vibrate also end the Do Not Disturb
+    // that silent mode or the owner started.
+    await native.setRingerMode(nextMode === 'vibrate' ? 'vibrate' : 'ring');
+    await waitForState(({ isDndOn }) => !isDndOn);
+  }
+
+  async function startDnd(previousMode: RingerMode): Promise<ApplyResult> {
+    // Callers that Do Not Disturb allows would stay inaudible in silent mode.
+    if (previousMode === 'silent') await endDnd('ring');
+    await native.setDndEnabled(true);
+    return toApplyResult(await waitForState(({ isDndOn }) => isDndOn));
+  }
+
+  async function setAudioMode(mode: AudioRingerMode, state: RingerState): Promise<ApplyResult> {
+    if (state.isDndOn) {
+      await endDnd(mode);
+    } else if (state.ringerMode === 'vibrate' && mode === 'silent') {
+      // Directly from vibrate, stock Android only adds Do Not Disturb and stays on vibrate.
+      await native.setRingerMode('ring');
+    }
+    await native.setRingerMode(mode);
+    const isApplied = await waitForState(
+      ({ ringerMode, isDndOn }) => ringerMode === mode && (mode === 'silent' || !isDndOn),
+    );
+    if (isApplied) return 'ok';
+    // Some manufacturers let only the owner end a Do Not Disturb rule.
+    return (await native.getRingerState()).isDndOn ? 'requiresUserAction' : 'failed';
+  }
+
   return {
     async read() {
       const state = await native.getRingerState();
@@ -34,26 +69,7 @@ export function createRingerModeHandler({ native }: Device): SettingHandler<Ring
       const isReliable = !(previousMode === 'silent' && state.isDndOn);
       // This also keeps the app from starting its own rule on top of the owner's on API 35+.
       if (previousMode === mode && isReliable) return 'ok';
-
-      if (state.isDndOn) {
-        await native.setDndEnabled(false);
-        await waitForState(({ isDndOn }) => !isDndOn);
-      }
-
-      if (mode === 'dnd') {
-        // Callers that Do Not Disturb allows would stay inaudible in silent mode.
-        if (previousMode === 'silent') await native.setRingerMode('ring');
-        await native.setDndEnabled(true);
-        return toApplyResult(await waitForState(({ isDndOn }) => isDndOn));
-      }
-
-      await native.setRingerMode(mode);
-      const isApplied = await waitForState(
-        ({ ringerMode, isDndOn }) => ringerMode === mode && (mode === 'silent' || !isDndOn),
-      );
-      if (isApplied) return 'ok';
-      // From API 35 an app can end only the Do Not Disturb rule that it started.
-      return (await native.getRingerState()).isDndOn ? 'requiresUserAction' : 'failed';
+      return mode === 'dnd' ? startDnd(previousMode) : setAudioMode(mode, state);
     },
   };
 }

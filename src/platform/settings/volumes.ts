@@ -18,10 +18,11 @@ export function createVolumeHandler(
   const levelName = `volumes.${stream}`;
 
   /** A stream that the mode mutes reads 0, whatever its volume is. */
-  function canModeMuteStream({ ringerMode, isDndOn, isMutedByVolume }: RingerState): boolean {
-    if (isDndOn) return true;
-    if (stream === 'ring' && isMutedByVolume) return false;
-    return isRingerStream && ringerMode !== 'ring';
+  function canModeMuteStream(state: RingerState): boolean {
+    if (stream === 'media') return state.isMediaMutedByDnd;
+    if (state.isDndOn) return true;
+    if (stream === 'ring' && state.isMutedByVolume) return false;
+    return isRingerStream && state.ringerMode !== 'ring';
   }
 
   async function hasIndex(expectedIndex: number): Promise<boolean> {

@@ -2,17 +2,20 @@ import { createUnwritableHandler, type Device, type SettingHandler } from './set
 import { waitUntil } from './wait-until';
 
 const CONNECTION_TIMEOUT_MS = 8000;
-const WIFI_AP_STATE_DISABLED = 11;
-const WIFI_AP_STATE_ENABLED = 13;
+
+// Manufacturers choose the interface names, so an unknown one leaves the hotspot's state unknown.
+const HOTSPOT_INTERFACE = /^(wlan|swlan|softap|ap)/;
+const CABLE_OR_BLUETOOTH_INTERFACE = /^(rndis|ncm|usb|eth|bt-pan)/;
 
 /** No public API or shell command starts a hotspot that shares the internet connection. */
 export function createHotspotHandler({ native, hardware }: Device): SettingHandler<boolean> {
   if (!hardware.includes('wifi')) return createUnwritableHandler('unsupported');
 
   async function read(): Promise<boolean | undefined> {
-    const state = await native.getHotspotState();
-    if (state === WIFI_AP_STATE_ENABLED) return true;
-    return state === WIFI_AP_STATE_DISABLED ? false : undefined;
+    const names = await native.getTetheredInterfaces();
+    if (names === null) return undefined;
+    if (names.some((name) => HOTSPOT_INTERFACE.test(name))) return true;
+    return names.every((name) => CABLE_OR_BLUETOOTH_INTERFACE.test(name)) ? false : undefined;
   }
 
   return {

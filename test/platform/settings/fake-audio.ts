@@ -9,8 +9,9 @@ const RINGER_STREAMS = ['ring', 'notification', 'system'];
 export function createAudioState() {
   return {
     ringerMode: 'ring' as AudioRingerMode,
-    /** `otherRule` is a Do Not Disturb rule that the app cannot end. */
-    dnd: 'off' as 'off' | 'app' | 'otherRule',
+    /** `global` is the system's own switch; `otherRule` is a rule that the app cannot end. */
+    dnd: 'off' as 'off' | 'app' | 'global' | 'otherRule',
+    isMediaAllowedInDnd: true,
     isMutedByVolume: false,
     volumes: {
       ring: { index: 5, minIndex: 0, maxIndex: 7 },
@@ -24,10 +25,13 @@ export function createAudioState() {
 }
 
 /** Models stock Android: silent starts Do Not Disturb, and the ring volume drives the ringer mode. */
-export function createFakeAudio(state: ReturnType<typeof createAudioState>) {
+export function createFakeAudio(state: ReturnType<typeof createAudioState>, apiLevel = 36) {
   const getRingerMode = () => (state.dnd === 'off' ? state.ringerMode : 'silent');
+  const isMediaMutedByDnd = () => state.dnd !== 'off' && !state.isMediaAllowedInDnd;
   const isMuted = (stream: AudioStream) =>
-    RINGER_STREAMS.includes(stream) && getRingerMode() !== 'ring';
+    stream === 'media'
+      ? isMediaMutedByDnd()
+      : RINGER_STREAMS.includes(stream) && getRingerMode() !== 'ring';
 
   return {
     getRingerState() {
@@ -36,16 +40,19 @@ export function createFakeAudio(state: ReturnType<typeof createAudioState>) {
         ringerMode: getRingerMode(),
         storedRingerMode: state.ringerMode,
         isDndOn: state.dnd !== 'off',
+        isMediaMutedByDnd: isMediaMutedByDnd(),
         isMutedByVolume: state.isMutedByVolume,
       });
     },
     setRingerMode(mode) {
-      state.ringerMode = mode;
-      if (state.dnd !== 'otherRule') state.dnd = mode === 'silent' ? 'app' : 'off';
+      const staysOnVibrate = state.ringerMode === 'vibrate' && mode === 'silent';
+      if (!staysOnVibrate) state.ringerMode = mode;
+      if (state.dnd !== 'otherRule') state.dnd = mode === 'silent' ? 'global' : 'off';
       return Promise.resolve();
     },
     setDndEnabled(isEnabled) {
-      if (state.dnd !== 'otherRule') state.dnd = isEnabled ? 'app' : 'off';
+      const isOutOfScope = state.dnd === 'otherRule' || (state.dnd === 'global' && apiLevel >= 35);
+      if (!isOutOfScope) state.dnd = isEnabled ? 'app' : 'off';
       return Promise.resolve();
     },
     setMutedByVolume(isMutedByVolume) {

@@ -34,7 +34,7 @@ function createPhoneState(isGranted: boolean) {
       nfc: false,
     } as Partial<Record<RadioName, boolean>>,
     networkMask: '11011111101111111111',
-    hotspotState: 11 as number | null,
+    tetheredInterfaces: [] as string[] | null,
     connectedSsid: '"Home"',
     isAutoSyncEnabled: false,
     system: {
@@ -71,7 +71,7 @@ export function createFakeSettingsModule({
   };
 
   const native: SettingsModule = {
-    ...createFakeAudio(phone.audio),
+    ...createFakeAudio(phone.audio, apiLevel),
     getDeviceInfo: () => ({ apiLevel, packageName: 'app.attune.profiles', hardware }),
     sleep: (durationMs) => runChange(() => (phone.elapsedMs += durationMs)),
     getSavedLevel: (name) => resolve(phone.savedLevels.get(name) ?? null),
@@ -84,7 +84,7 @@ export function createFakeSettingsModule({
     setWifiEnabled: (isOn) => runChangeIf(apiLevel < 29, () => (phone.radios.wifi = isOn)),
     setBluetoothEnabled: (isOn) =>
       runChangeIf(apiLevel < 33, () => (phone.radios.bluetooth = isOn)),
-    getHotspotState: () => resolve(phone.hotspotState),
+    getTetheredInterfaces: () => resolve(phone.tetheredInterfaces),
     getConnectedSsid: () => resolve(phone.connectedSsid),
     connectToSavedNetwork: (ssid) =>
       runChangeIf(['"Home"', '"Office"'].includes(ssid), () => (phone.connectedSsid = ssid)),

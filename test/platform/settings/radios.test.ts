@@ -54,6 +54,16 @@ describe('routes', () => {
     expect(phone.commands).toEqual([['cmd', 'nfc', 'enable-nfc']]);
   });
 
+  test.each(['bluetooth', 'airplane'] as const)(
+    '%s turns on when the shell service starts after the first timeout',
+    async (radio) => {
+      const { settings, native } = createTestSettings();
+      jest.spyOn(native, 'runShellCommand').mockResolvedValueOnce(null);
+
+      expect(await settings.apply(radio, true)).toBe('ok');
+    },
+  );
+
   test('a command that exits with 0 and changes nothing asks the owner', async () => {
     const { settings, native } = createTestSettings();
     native.runShellCommand = () => Promise.resolve({ exitCode: 0, output: '' });
@@ -112,6 +122,13 @@ describe('network type', () => {
     expect(await settings.readValue('networkType')).toBe(expected);
   });
 
+  test('is read when the shell service starts after the first timeout', async () => {
+    const { settings, native } = createTestSettings();
+    jest.spyOn(native, 'runShellCommand').mockResolvedValueOnce(null);
+
+    expect(await settings.readValue('networkType')).toBe('auto');
+  });
+
   test('LTE only has no value', async () => {
     const { settings, phone } = createTestSettings();
     phone.networkMask = '1000000000000';
@@ -138,9 +155,23 @@ describe('Wi-Fi networks', () => {
     expect(await settings.readValue('connectSsid')).toBeUndefined();
   });
 
+  test.each([
+    [[], false],
+    [['rndis0', 'bt-pan'], false],
+    [['wlan1'], true],
+    [['ncm0', 'swlan0'], true],
+    [['ap_br_wlan2'], true],
+    [['vendor0'], undefined],
+  ])('with %j tethered, the hotspot reads %s', async (names, expected) => {
+    const { settings, phone } = createTestSettings();
+    phone.tetheredInterfaces = names;
+
+    expect(await settings.readValue('hotspot')).toBe(expected);
+  });
+
   test('an unpublished hotspot state has no value', async () => {
     const { settings, phone } = createTestSettings();
-    phone.hotspotState = null;
+    phone.tetheredInterfaces = null;
 
     expect(await settings.readValue('hotspot')).toBeUndefined();
   });

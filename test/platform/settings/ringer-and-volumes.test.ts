@@ -23,6 +23,24 @@ describe('ringer mode', () => {
     expect(await settings.readValue('ringerMode')).toBe(to);
   });
 
+  test('silent after vibrate does not vibrate', async () => {
+    const { settings, phone } = createTestSettings();
+    phone.audio.ringerMode = 'vibrate';
+
+    await settings.apply('ringerMode', 'silent');
+
+    expect(phone.audio.ringerMode).toBe('silent');
+  });
+
+  test.each([34, 35])('undoing silent on API %i waits for no timeout', async (apiLevel) => {
+    const { settings, native } = createTestSettings({ apiLevel });
+    await settings.apply('ringerMode', 'silent');
+    const sleep = jest.spyOn(native, 'sleep');
+
+    expect(await settings.apply('ringerMode', 'ring')).toBe('ok');
+    expect(sleep).not.toHaveBeenCalled();
+  });
+
   test('asks the owner to end a Do Not Disturb rule that the app did not start', async () => {
     const { settings, phone } = createTestSettings();
     phone.audio.dnd = 'otherRule';
@@ -125,6 +143,18 @@ describe('volumes', () => {
     phone.audio.volumes.media.index = 0;
 
     expect(await settings.readValue('volumes.media')).toBe(0);
+  });
+
+  test.each([
+    ['allows', true, 0],
+    ['mutes', false, undefined],
+  ])('media at 0 while Do Not Disturb %s media', async (_verb, isAllowed, expected) => {
+    const { settings, phone } = createTestSettings();
+    phone.audio.dnd = 'global';
+    phone.audio.isMediaAllowedInDnd = isAllowed;
+    phone.audio.volumes.media.index = 0;
+
+    expect(await settings.readValue('volumes.media')).toBe(expected);
   });
 
   test('a notification volume written on vibrate is ok although it reads 0', async () => {

@@ -10,7 +10,7 @@ process.env.TZ = TIME_ZONE;
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/warm-bundles.ts',
+  globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   retries: 0,

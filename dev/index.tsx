@@ -3,7 +3,10 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/root';
 
-import { createBrowserPhone } from './browser-phone/browser-phone';
+import { createBrowserPhone, PHONE_READY_EVENT } from './browser-phone/browser-phone';
+import { SIMULATOR_PATH } from './simulator/simulator-path';
+import { SimulatorPage } from './simulator/SimulatorPage';
+import { SystemThemeProvider } from './system-ui/SystemThemeProvider';
 import { SystemUi } from './system-ui/SystemUi';
 
 async function startApp(): Promise<void> {
@@ -16,7 +19,17 @@ async function startApp(): Promise<void> {
     </>
   ));
   window.phone = phone;
-  window.dispatchEvent(new Event('phoneready'));
+  window.parent.dispatchEvent(new Event(PHONE_READY_EVENT));
 }
 
-void startApp();
+function startSimulator(): void {
+  registerRootComponent(() => (
+    <SystemThemeProvider>
+      <SimulatorPage />
+    </SystemThemeProvider>
+  ));
+}
+
+// The simulator page embeds the app in a frame, which loads this entry point again.
+if (location.pathname === SIMULATOR_PATH) startSimulator();
+else void startApp();

@@ -49,3 +49,10 @@ export const SAMPLE_NFC_TAGS = [
 ];
 
 export const SAMPLE_SSIDS = ['Office', 'Home', 'Cafe'];
+
+export const SAMPLE_CELL_IDS = ['262-1-4021-118734', '262-1-4107-203511'];
+
+export const SAMPLE_PLACES = [
+  { label: 'City centre', lat: 52.52, lon: 13.405 },
+  { label: 'Airport', lat: 52.3667, lon: 13.5033 },
+];

@@ -2,10 +2,12 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { isWeekend } from 'date-fns/isWeekend';
 import { startOfDay } from 'date-fns/startOfDay';
+import pick from 'lodash/pick';
 import range from 'lodash/range';
 
 import type { SettingValues } from '@/domain/settings/setting-values';
 import type { CalendarEntry } from '@/domain/triggers/calendar';
+import { RADIOS } from '@/domain/triggers/radio';
 import type { Reading, SourceType } from '@/domain/triggers/source-state';
 
 import type { PhoneState } from './fakes/phone-state';
@@ -13,7 +15,7 @@ import { SAMPLE_CATALOGS } from './sample-catalogs';
 
 const CALENDAR_DAY_COUNT = 28;
 
-const DEVICE_VALUES: SettingValues = {
+export const SAMPLE_DEVICE_VALUES: SettingValues = {
   ringerMode: 'ring',
   'volumes.ring': 60,
   'volumes.notification': 60,
@@ -55,7 +57,10 @@ function listCalendarEntries(nowMs: number): CalendarEntry[] {
     }));
 }
 
-export function createSampleReadings(nowMs: number): { [Type in SourceType]: Reading<Type> } {
+export function createSampleReadings(
+  nowMs: number,
+  deviceValues: SettingValues,
+): { [Type in SourceType]: Reading<Type> } {
   return {
     calendar: { entries: listCalendarEntries(nowMs) },
     battery: { levelPct: 80, isCharging: false },
@@ -71,7 +76,7 @@ export function createSampleReadings(nowMs: number): { [Type in SourceType]: Rea
     orientation: { position: 'portrait' },
     cell: { cellId: '262-1-4021-118734' },
     nfc: { scans: [] },
-    radio: { wifi: true, bluetooth: true, mobileData: true, gps: true, nfc: true, airplane: false },
+    radio: pick(deviceValues, RADIOS),
     alarm: { nextAlarmAt: null },
   };
 }
@@ -81,11 +86,12 @@ export function createSamplePhoneState(
   nowMs: number,
   overrides: Partial<PhoneState> = {},
 ): Partial<PhoneState> {
+  const deviceValues = { ...SAMPLE_DEVICE_VALUES, ...overrides.deviceValues };
   return {
     clockOffsetMs: nowMs,
     catalogs: SAMPLE_CATALOGS,
     ...overrides,
-    deviceValues: { ...DEVICE_VALUES, ...overrides.deviceValues },
-    readings: { ...createSampleReadings(nowMs), ...overrides.readings },
+    deviceValues,
+    readings: { ...createSampleReadings(nowMs, deviceValues), ...overrides.readings },
   };
 }

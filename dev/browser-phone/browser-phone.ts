@@ -1,3 +1,4 @@
+import type { SettingWrite } from '@/domain/settings/setting-values';
 import type { LaunchOrigin } from '@/ports/app-window';
 import type { KeyValueStorage } from '@/ports/key-value-storage';
 
@@ -11,10 +12,15 @@ import { getBaseMs, type PhoneClock, startPhoneClock } from './phone-clock';
 import { connectRadioFeedback } from './radio-feedback';
 import { PHONE_STATE_KEY } from './storage-keys';
 
+/** Dispatched on the embedding window once `window.phone` is set. */
+export const PHONE_READY_EVENT = 'phoneready';
+
 /** A fake phone whose state outlives the page, so that a reload is a process restart. */
 export type BrowserPhone = FakePhone & {
   clock: PhoneClock;
   dialogs: DialogController;
+  /** The owner changes a value in the system's settings. */
+  setDeviceValue: (write: SettingWrite) => Promise<void>;
   /** Brings the window to the front; a null `origin` is a return from the recent apps. */
   launchApp: (origin: LaunchOrigin | null) => Promise<void>;
 };
@@ -45,10 +51,18 @@ export async function createBrowserPhone(storage: KeyValueStorage): Promise<Brow
   phone.subscribe(() => void storage.setItem(PHONE_STATE_KEY, JSON.stringify(phone.getState())));
   connectRadioFeedback(phone);
 
+  const setDeviceValue = ({ key, value }: SettingWrite): Promise<void> =>
+    phone.changeState({ deviceValues: { ...phone.getState().deviceValues, [key]: value } });
+
   async function launchApp(launchOrigin: LaunchOrigin | null): Promise<void> {
     phone.updateState({ launchOrigin, isWindowInFront: true });
     await phone.engine.runCheck();
   }
 
-  return Object.assign(phone, { clock: startPhoneClock(phone), dialogs, launchApp });
+  return Object.assign(phone, {
+    clock: startPhoneClock(phone),
+    dialogs,
+    setDeviceValue,
+    launchApp,
+  });
 }

@@ -32,7 +32,12 @@ export function createFakeOutputs({ getState, updateState, subscribe }: PhoneSto
     },
 
     homeScreen: {
-      updateSnapshot: (homeScreen) => recordChanges({ homeScreen }),
+      updateSnapshot(homeScreen) {
+        const pinnedShortcuts = getState().pinnedShortcuts.map(
+          (shortcut) => homeScreen.profiles.find(({ id }) => id === shortcut.id) ?? shortcut,
+        );
+        return recordChanges({ homeScreen, pinnedShortcuts });
+      },
       async pinShortcut(profile) {
         await recordChanges({ pinnedShortcuts: upsertItem(getState().pinnedShortcuts, profile) });
         return true;

@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Attune</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="/phone.css" />
+    <link rel="stylesheet" href="/styles.css" />
   </head>
   <body>
     <div id="root"></div>

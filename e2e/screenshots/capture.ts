@@ -15,7 +15,7 @@ for (const scene of listScenes()) {
         await waitUntilSettled(page);
         await page.screenshot({
           path: path.join(outputDirectory, `${scene.name}.${viewport}.${colorScheme}.png`),
-          style: '.system-toast { display: none }',
+          style: '.system-toast { display: none } * { outline: none !important }',
         });
       }
     }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Frame, Page } from '@playwright/test';
 
 import type { ManualSource } from '@/domain/activation-log';
 import type { AppData } from '@/domain/app-data';
@@ -24,6 +24,12 @@ export type OpenOptions = InitialStorage & {
 export class AppDriver {
   constructor(private readonly page: Page) {}
 
+  /** The frame that runs the app: the embedded one on the simulator page, otherwise the page's. */
+  getFrame(): Frame {
+    const mainFrame = this.page.mainFrame();
+    return mainFrame.childFrames()[0] ?? mainFrame;
+  }
+
   async open({
     route = '/',
     viewport,
@@ -47,7 +53,7 @@ export class AppDriver {
     time,
   }: Pick<OpenOptions, 'route' | 'origin' | 'time'> = {}): Promise<void> {
     await this.waitUntilIdle();
-    await this.page.evaluate(
+    await this.getFrame().evaluate(
       (changes) => {
         window.phone.engine.stop();
         window.phone.updateState(changes);
@@ -57,14 +63,14 @@ export class AppDriver {
         ...(time && { clockOffsetMs: Date.parse(time), isAlarmArmed: false }),
       },
     );
-    if (origin) await storeLaunchOrigin(this.page, origin);
+    if (origin) await storeLaunchOrigin(this.getFrame(), origin);
     await this.page.goto(route);
     await this.waitUntilIdle();
   }
 
   async waitUntilIdle(): Promise<void> {
-    await this.page.waitForFunction(() => 'phone' in window);
-    await this.page.evaluate(() => window.phone.engine.waitUntilIdle());
+    await this.page.waitForFunction(() => 'phone' in (window.frames[0] ?? window));
+    await this.getFrame().evaluate(() => window.phone.engine.waitUntilIdle());
   }
 
   setViewport(name: ViewportName): Promise<void> {
@@ -73,11 +79,11 @@ export class AppDriver {
 
   /** Opens the running app's window again; null is a return from the recent apps. */
   launchFrom(origin: LaunchOrigin | null): Promise<void> {
-    return this.page.evaluate((origin) => window.phone.launchApp(origin), origin);
+    return this.getFrame().evaluate((origin) => window.phone.launchApp(origin), origin);
   }
 
   advanceClockBy(durationMs: number): Promise<void> {
-    return this.page.evaluate(
+    return this.getFrame().evaluate(
       (durationMs) =>
         window.phone.clock.advanceTo(window.phone.services.clock.getNowMs() + durationMs),
       durationMs,
@@ -86,23 +92,23 @@ export class AppDriver {
 
   /** `time` is local, such as 2027-01-11T17:00. */
   advanceClockTo(time: string): Promise<void> {
-    return this.page.evaluate((atMs) => window.phone.clock.advanceTo(atMs), Date.parse(time));
+    return this.getFrame().evaluate((atMs) => window.phone.clock.advanceTo(atMs), Date.parse(time));
   }
 
   /** A null `reading` is "no answer". */
   setReading<Type extends SourceType>(type: Type, reading: Reading<Type> | null): Promise<void> {
-    return this.page.evaluate(({ type, reading }) => window.phone.setReading(type, reading), {
+    return this.getFrame().evaluate(({ type, reading }) => window.phone.setReading(type, reading), {
       type: type as SourceType,
       reading: reading as Reading<SourceType> | null,
     });
   }
 
   changeState(changes: Partial<PhoneState>): Promise<void> {
-    return this.page.evaluate((changes) => window.phone.changeState(changes), changes);
+    return this.getFrame().evaluate((changes) => window.phone.changeState(changes), changes);
   }
 
   activateProfile(profileId: string, source: ManualSource = 'manual'): Promise<void> {
-    return this.page.evaluate(
+    return this.getFrame().evaluate(
       ({ profileId, source }) => window.phone.engine.activateProfile(profileId, { source }),
       { profileId, source },
     );
@@ -110,7 +116,7 @@ export class AppDriver {
 
   /** The next dialog of this kind returns `answer` without being shown. */
   queueAnswer<Kind extends DialogKind>(kind: Kind, answer: DialogAnswers[Kind]): Promise<void> {
-    return this.page.evaluate(
+    return this.getFrame().evaluate(
       ({ kind, answer }) => window.phone.dialogs.queueAnswer(kind, answer),
       {
         kind: kind as DialogKind,
@@ -121,7 +127,7 @@ export class AppDriver {
 
   async getState(): Promise<PhoneState> {
     await this.waitUntilIdle();
-    return this.page.evaluate(() => window.phone.getState());
+    return this.getFrame().evaluate(() => window.phone.getState());
   }
 
   async getDeviceValues(): Promise<SettingValues> {
@@ -131,18 +137,18 @@ export class AppDriver {
   /** The successful device writes of the present process. */
   async getWrites(): Promise<SettingWrite[]> {
     await this.waitUntilIdle();
-    return this.page.evaluate(() => window.phone.writes);
+    return this.getFrame().evaluate(() => window.phone.writes);
   }
 
   async getData(): Promise<AppData> {
     await this.waitUntilIdle();
-    return this.page.evaluate(() => window.phone.engine.store.getSnapshot().context.data);
+    return this.getFrame().evaluate(() => window.phone.engine.store.getSnapshot().context.data);
   }
 }
 
 /** Bypasses the running phone, whose launch listener would take `launchOrigin` at once. */
-function storeLaunchOrigin(page: Page, launchOrigin: LaunchOrigin): Promise<void> {
-  return page.evaluate(
+function storeLaunchOrigin(frame: Frame, launchOrigin: LaunchOrigin): Promise<void> {
+  return frame.evaluate(
     ({ key, launchOrigin }) =>
       localStorage.setItem(key, JSON.stringify({ ...window.phone.getState(), launchOrigin })),
     { key: PHONE_STATE_KEY, launchOrigin },

@@ -6,7 +6,8 @@ body,
 }
 
 /* The launcher's wallpaper, which shows wherever the app's window is transparent. */
-html {
+html,
+.wallpaper {
   background: linear-gradient(165deg, #2d4d66, #14202f);
 }
 
@@ -46,4 +47,17 @@ body.in-background {
 
 .system-toast::after {
   content: attr(aria-label);
+}
+
+.overlay-select {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+
+div:has(> .overlay-select:focus-visible) {
+  outline: auto;
 }

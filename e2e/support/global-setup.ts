@@ -1,0 +1,2 @@
+// Without this, the first test's timeout would include the build.
+export { buildBundle as default } from '../../dev/build-bundle';

@@ -13,7 +13,7 @@ export function ItemTitle({
 }: ItemTitleProps): ReactElement {
   return (
     <View style={styles.text}>
-      <AppText variant="rowTitle" numberOfLines={2}>
+      <AppText testID="row-name" variant="rowTitle" numberOfLines={2}>
         {name}
       </AppText>
       <AppText variant="secondary" tone={summaryTone} numberOfLines={1}>

@@ -1,0 +1,31 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTimers, renderApp } from '../support/render-app';
+
+test('a launch that is still unresolved after a second shows a spinner and no screen', async () => {
+  const appWindow = {
+    takeLaunchOrigin: () => new Promise<null>(() => undefined),
+    subscribeToLaunches: () => () => undefined,
+    moveToBack: () => Promise.resolve(),
+  };
+  await renderApp({ services: { appWindow } });
+  expect(screen.getByLabelText('Opening Attune')).toBeTruthy();
+  expect(screen.queryByTestId('app-layer')).toBeNull();
+});
+
+test('a screen that throws can be tried again', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { phone } = await renderApp({ seed: { profiles: [{ id: 'Work' }] } });
+  const getLocale = jest.spyOn(phone.services, 'getLocale').mockImplementation(() => {
+    throw new Error('getLocale failed');
+  });
+  fireEvent.press(screen.getByLabelText('Switch'));
+  await advanceTimers();
+  expect(screen.getByText('Something went wrong')).toBeTruthy();
+
+  getLocale.mockRestore();
+  fireEvent.press(screen.getByLabelText('Try again'));
+  await advanceTimers();
+  expect(screen.getByText('Profiles', { includeHiddenElements: true })).toBeTruthy();
+  consoleError.mockRestore();
+});

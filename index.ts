@@ -8,7 +8,7 @@ import { CHECK_TASK_NAME, registerTasks } from '@/tasks/register-tasks';
 const services = createAndroidServices(CHECK_TASK_NAME);
 const engine = createEngine(services);
 
-registerTasks({ engine, triggerSource: services.triggerSource });
+registerTasks({ engine, clock: services.clock, triggerSource: services.triggerSource });
 void engine.start();
 
 // Loaded at the first render, so that a headless start evaluates no screen module.

@@ -1,14 +1,18 @@
 import type { SourceType } from '@/domain/triggers/source-state';
 import type { Engine } from '@/engine/engine-types';
+import type { Clock } from '@/ports/clock';
 
 import { parseSignal, type Signal } from './signal';
+import { handleActivationTap, handleResumeTap } from './tap-signals';
 
 export type SignalTargets = {
   engine: Engine;
+  clock: Clock;
   triggerSource: { handleSourceChange(type: SourceType): Promise<void> };
 };
 
-function routeSignal({ engine, triggerSource }: SignalTargets, signal: Signal): Promise<void> {
+function routeSignal(targets: SignalTargets, signal: Signal): Promise<void> {
+  const { engine, triggerSource } = targets;
   switch (signal.type) {
     case 'alarm':
       return engine.handleAlarm();
@@ -17,9 +21,9 @@ function routeSignal({ engine, triggerSource }: SignalTargets, signal: Signal): 
     case 'clockChange':
       return engine.handleClockChange();
     case 'resumeEvents':
-      return engine.resumeEvents();
+      return handleResumeTap(targets);
     case 'activateProfile':
-      return engine.activateProfile(signal.profileId, { source: signal.source });
+      return handleActivationTap(targets, signal);
     case 'sourceChange':
       return triggerSource.handleSourceChange(signal.sourceType);
     case 'activityPaused':

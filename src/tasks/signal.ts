@@ -11,6 +11,7 @@ const signalSchema = z.discriminatedUnion('type', [
     type: z.literal('activateProfile'),
     profileId: idSchema,
     source: z.enum(['widget', 'shortcut']),
+    receivedAtMs: z.number(),
   }),
 ]);
 

@@ -30,13 +30,13 @@ async function signalDeadProcess(trigger: TriggerSeed, snapshots: Partial<Source
   });
   const multiSet = jest.spyOn(storage, 'multiSet');
   const { triggerSource } = createSourceDevice(snapshots);
-  const { engine, writes } = createFakePhone({
+  const { engine, services, writes } = createFakePhone({
     getBaseMs: () => NOW_MS,
     services: { storage, triggerSource },
   });
 
   const signal = { type: 'sourceChange', sourceType: trigger.type };
-  await runSignalTask({ engine, triggerSource }, JSON.stringify(signal));
+  await runSignalTask({ engine, clock: services.clock, triggerSource }, JSON.stringify(signal));
   return { writes, storedText: JSON.stringify(multiSet.mock.calls) };
 }
 

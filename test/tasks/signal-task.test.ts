@@ -1,4 +1,5 @@
 import type { Engine } from '@/engine/engine-types';
+import { createStore } from '@/engine/store';
 import { runSignalTask } from '@/tasks/signal-task';
 
 /** Each call is recorded when it finishes, one turn of the event loop after it was made. */
@@ -10,6 +11,7 @@ function createTargets() {
       calls.push([name, ...callArguments]);
     });
   const engine = {
+    store: createStore(),
     start: createMethod('start'),
     waitUntilIdle: createMethod('waitUntilIdle'),
     handleAlarm: createMethod('handleAlarm'),
@@ -19,8 +21,9 @@ function createTargets() {
     activateProfile: createMethod('activateProfile'),
   };
   const triggerSource = { handleSourceChange: createMethod('handleSourceChange') };
+  const clock = { getNowMs: () => 0 };
   const runTask = (signalJson: string) =>
-    runSignalTask({ engine: engine as unknown as Engine, triggerSource }, signalJson);
+    runSignalTask({ engine: engine as unknown as Engine, clock, triggerSource }, signalJson);
   return { calls, engine, runTask };
 }
 
@@ -33,7 +36,7 @@ test.each([
   [{ type: 'resumeEvents' }, ['resumeEvents']],
   [{ type: 'sourceChange', sourceType: 'sms' }, ['handleSourceChange', 'sms']],
   [
-    { type: 'activateProfile', profileId: 'work', source: 'widget' },
+    { type: 'activateProfile', profileId: 'work', source: 'widget', receivedAtMs: 0 },
     ['activateProfile', 'work', { source: 'widget' }],
   ],
 ])('%j is handled between the start of the engine and its idle state', async (signal, call) => {
@@ -55,7 +58,7 @@ test('leaving the app keeps a task alive until running commands have finished', 
 test.each([
   '{',
   '{"type":"deleteProfile","profileId":"work"}',
-  '{"type":"activateProfile","profileId":"work","source":"event"}',
+  '{"type":"activateProfile","profileId":"work","source":"event","receivedAtMs":0}',
   '{"type":"sourceChange","sourceType":"time"}',
 ])('the invalid signal %s is logged and reaches nothing', async (signalJson) => {
   const logError = jest.spyOn(console, 'error').mockImplementation();

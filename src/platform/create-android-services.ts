@@ -11,9 +11,11 @@ import type { Clock } from '@/ports/clock';
 import type { Services } from '@/ports/services';
 
 import type { RuntimeModule } from '../../modules/attune-device/src/runtime-module';
+import type { SettingsModule } from '../../modules/attune-device/src/settings-module';
 import type { SourcesModule } from '../../modules/attune-device/src/sources-module';
 import { createDeviceServices } from './create-device-services';
 import { createHomeServices } from './create-home-services';
+import { getPermissionStatus } from './permissions/permission-status';
 import { haptics } from './runtime/haptics';
 import { readLocale } from './runtime/locale';
 import { createScheduler } from './runtime/scheduler';
@@ -26,6 +28,8 @@ export function createAndroidServices(
 ): Services & { triggerSource: AndroidTriggerSource } {
   const clock: Clock = { getNowMs: () => Date.now() };
   const deviceServices = createDeviceServices();
+  const settingsModule = requireNativeModule<SettingsModule>('AttuneSettings');
+  const deviceInfo = settingsModule.getDeviceInfo();
   const sourceLibraries = { battery: Battery, calendar: Calendar, location: Location };
 
   return {
@@ -42,7 +46,10 @@ export function createAndroidServices(
     triggerSource: createTriggerSource(
       requireNativeModule<SourcesModule>('AttuneSources'),
       createSourceAdapters(sourceLibraries, clock),
-      deviceServices.permissions,
+      {
+        ...deviceServices.permissions,
+        getStatus: (id) => getPermissionStatus(settingsModule, deviceInfo, id),
+      },
     ),
     createId: randomUUID,
     getLocale: () => readLocale(Localization),

@@ -1,5 +1,5 @@
 import { SOURCE_TYPES, type SourceType } from '@/domain/triggers/source-state';
-import type { Permissions } from '@/ports/permissions';
+import type { PermissionId, Permissions, PermissionStatus } from '@/ports/permissions';
 import type { SourceSupport, TriggerSource } from '@/ports/trigger-source';
 
 import type { SourcesModule } from '../../../modules/attune-device/src/sources-module';
@@ -11,19 +11,23 @@ export interface AndroidTriggerSource extends TriggerSource {
   handleSourceChange(type: SourceType): Promise<void>;
 }
 
+type SourcePermissions = Pick<Permissions, 'listTriggerPermissions' | 'subscribe'> & {
+  /** `Permissions.getStatuses` reads every permission, and waits for Shizuku after a cold start. */
+  getStatus(id: PermissionId): Promise<PermissionStatus>;
+};
+
 type SourceChannels = { [Type in SourceType]: SourceChannel<Type> };
 
 export function createTriggerSource(
   nativeModule: SourcesModule,
   adapters: SourceAdapters,
-  permissions: Pick<Permissions, 'getStatuses' | 'listTriggerPermissions' | 'subscribe'>,
+  permissions: SourcePermissions,
 ): AndroidTriggerSource {
   async function isSupported(type: SourceType): Promise<SourceSupport> {
     if (!(await nativeModule.hasHardware(type))) return 'unsupported';
     const permissionIds = permissions.listTriggerPermissions(type);
-    if (permissionIds.length === 0) return 'ok';
-    const statuses = await permissions.getStatuses();
-    return permissionIds.some((id) => statuses[id] === 'denied') ? 'denied' : 'ok';
+    const statuses = await Promise.all(permissionIds.map((id) => permissions.getStatus(id)));
+    return statuses.includes('denied') ? 'denied' : 'ok';
   }
 
   function createChannel<Type extends SourceType>(type: Type): SourceChannel<Type> {

@@ -2,7 +2,7 @@ import type { SourceType } from '@/domain/triggers/source-state';
 import { listTriggerPermissions } from '@/platform/permissions/required-permissions';
 import { createTriggerSource } from '@/platform/sources/create-trigger-source';
 import { createSourceAdapters } from '@/platform/sources/source-adapters';
-import { PERMISSION_IDS, type PermissionStatuses } from '@/ports/permissions';
+import { PERMISSION_IDS, type PermissionId, type PermissionStatuses } from '@/ports/permissions';
 
 import type { SourceSnapshots } from '../../../modules/attune-device/src/source-snapshots';
 import type {
@@ -36,7 +36,7 @@ export function createSourceDevice(snapshots: Partial<SourceSnapshots> = {}) {
     readSnapshot: jest.fn((type: SourceType) => Promise.resolve(snapshots[type])),
   };
   const permissions = {
-    getStatuses: jest.fn(() => Promise.resolve(statuses)),
+    getStatus: jest.fn((id: PermissionId) => Promise.resolve(statuses[id])),
     listTriggerPermissions: (type: SourceType | 'time') => listTriggerPermissions(type, 36),
     subscribe(listener: () => void) {
       permissionListeners.push(listener);

@@ -136,11 +136,11 @@ describe('signals', () => {
   test('a signal does not wait for a permission check', async () => {
     const device = createDevice();
     await device.subscribe('notification');
-    device.permissions.getStatuses.mockClear();
+    device.permissions.getStatus.mockClear();
 
     await device.triggerSource.handleSourceChange('notification');
 
-    expect(device.permissions.getStatuses).not.toHaveBeenCalled();
+    expect(device.permissions.getStatus).not.toHaveBeenCalled();
   });
 
   test('a source that an earlier runtime left running stops at its next signal', async () => {
@@ -184,6 +184,14 @@ describe('current', () => {
     device.statuses.backgroundLocation = 'denied';
 
     expect(await device.triggerSource.current('wifi')).toEqual({ status: 'denied' });
+  });
+
+  test('waits only for the permissions of its own type', async () => {
+    const device = createDevice();
+
+    await device.triggerSource.current('notification');
+
+    expect(device.permissions.getStatus.mock.calls).toEqual([['notificationListener']]);
   });
 
   test('is no answer when Android throws', async () => {

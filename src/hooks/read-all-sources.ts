@@ -1,5 +1,5 @@
 import type { AppData } from '@/domain/app-data';
-import { listTriggersInUse } from '@/domain/evaluation/trigger-matches';
+import { listTriggersInUse } from '@/domain/evaluation/trigger-index';
 import { SOURCE_TYPES, type SourceState, type SourceStates } from '@/domain/triggers/source-state';
 import { callPort } from '@/engine/call-port';
 import type { TriggerSource } from '@/ports/trigger-source';

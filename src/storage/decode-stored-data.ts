@@ -15,6 +15,7 @@ import {
   STORAGE_SCHEMA_VERSION,
   type StoredName,
 } from './collections';
+import { applyDeferredEvents, deferredEventsSchema } from './deferred-events';
 
 export type StoredTexts = Record<StoredName, string | null>;
 
@@ -23,6 +24,8 @@ export type DecodedData = {
   /** The stored values that `data` does not contain, and that must be kept in quarantine. */
   discardedNames: StoredName[];
   isSetupDiscarded: boolean;
+  /** The list under the events key, which lacks any deferred events. */
+  storedEvents: AutomationEvent[];
 };
 
 const versionSchema = z.number().int();
@@ -72,9 +75,11 @@ export function decodeStoredData(texts: StoredTexts): DecodedData {
     return value ?? EMPTY_APP_DATA[name];
   }
 
+  const storedEvents = decodeCollection('events');
+  const deferred = parseValue(deferredEventsSchema, texts.runtime ?? '{}');
   let data: AppData = {
     profiles: decodeCollection('profiles'),
-    events: decodeCollection('events'),
+    events: deferred ? applyDeferredEvents(storedEvents, deferred.deferredEvents) : storedEvents,
     triggers: decodeCollection('triggers'),
     appSettings: decodeCollection('appSettings'),
     runtime: decodeCollection('runtime'),
@@ -90,5 +95,10 @@ export function decodeStoredData(texts: StoredTexts): DecodedData {
   }
   if (texts.runtime === null || corruptNames.has('runtime')) data = restartRuntime(data);
 
-  return { data: deriveActiveProfile(data), discardedNames: [...corruptNames], isSetupDiscarded };
+  return {
+    data: deriveActiveProfile(data),
+    discardedNames: [...corruptNames],
+    isSetupDiscarded,
+    storedEvents: isSetupDiscarded ? data.events : storedEvents,
+  };
 }

@@ -3,21 +3,23 @@ import type { KeyValueStorage } from '@/ports/key-value-storage';
 
 import {
   COLLECTION_NAMES,
-  type CollectionName,
   getStorageKey,
   LINKED_NAMES,
   STORAGE_SCHEMA_VERSION,
   type StoredName,
 } from './collections';
 import { decodeStoredData, isNewerVersion, type StoredTexts } from './decode-stored-data';
+import { listDeferredEvents } from './deferred-events';
 import { quarantineValue } from './quarantine';
 
 /** `corruptSetup`: profiles, events and triggers start empty. `corruptState`: they are intact. */
 export type LoadProblem = 'readFailed' | 'newerVersion' | 'corruptSetup' | 'corruptState';
 
+type LoadResult = { data: AppData; problem: LoadProblem | null };
+
 export type Repository = {
   /** Never rejects: after a problem, the data that could not be loaded is empty. */
-  loadData(): Promise<{ data: AppData; problem: LoadProblem | null }>;
+  loadData(): Promise<LoadResult>;
   /** Writes the collections that changed, in one transaction. Rejects while storage is unread. */
   saveChanges(data: AppData): Promise<void>;
   /** Writes every collection, also over unread ones, but never over a newer version. */
@@ -36,58 +38,69 @@ export function createRepository(storage: KeyValueStorage): Repository {
     return Object.fromEntries(entries) as StoredTexts;
   }
 
-  async function readData(): Promise<{ data: AppData; problem: LoadProblem | null }> {
+  async function readData(): Promise<LoadResult> {
     const texts = await readTexts();
     if (isNewerVersion(texts)) return { data: EMPTY_APP_DATA, problem: 'newerVersion' };
 
-    const { data, discardedNames, isSetupDiscarded } = decodeStoredData(texts);
+    const { data, discardedNames, isSetupDiscarded, storedEvents } = decodeStoredData(texts);
     for (const name of discardedNames) {
       const text = texts[name];
       if (text !== null) await quarantineValue(storage, name, text);
     }
+    storedData = { ...data, events: storedEvents };
     if (discardedNames.length === 0) return { data, problem: null };
     return { data, problem: isSetupDiscarded ? 'corruptSetup' : 'corruptState' };
   }
 
-  async function writeCollections(data: AppData, names: Iterable<CollectionName>): Promise<void> {
-    const entries = [...names].map((name): [string, string] => [
-      getStorageKey(name),
-      JSON.stringify(data[name]),
-    ]);
-    entries.push([getStorageKey('schemaVersion'), String(STORAGE_SCHEMA_VERSION)]);
-    await storage.multiSet(entries);
+  function writeValues(values: Partial<Record<StoredName, unknown>>): Promise<void> {
+    const entries = Object.entries({ ...values, schemaVersion: STORAGE_SCHEMA_VERSION });
+    return storage.multiSet(
+      entries.map(([name, value]) => [getStorageKey(name as StoredName), JSON.stringify(value)]),
+    );
+  }
+
+  async function replaceData(data: AppData): Promise<void> {
+    if (problem === 'newerVersion') {
+      throw new Error('Storage is not writable: it holds a newer schemaVersion');
+    }
+    await writeValues(data);
     storedData = data;
+    problem = null;
   }
 
   return {
+    replaceData,
+
     async loadData() {
-      const result = await readData().catch(
-        () => ({ data: EMPTY_APP_DATA, problem: 'readFailed' }) as const,
-      );
-      storedData = result.data;
+      const result = await readData().catch((): LoadResult => ({
+        data: EMPTY_APP_DATA,
+        problem: 'readFailed',
+      }));
       problem = result.problem;
       return result;
     },
 
     async saveChanges(data) {
-      const changedNames = COLLECTION_NAMES.filter((name) => data[name] !== storedData[name]);
-      if (changedNames.length === 0) return;
       if (problem === 'readFailed' || problem === 'newerVersion') {
         throw new Error(`Storage is not writable: problem is "${problem}"`);
       }
+      const changedNames = COLLECTION_NAMES.filter((name) => data[name] !== storedData[name]);
+      if (changedNames.length === 0) return;
       // After a recovery the linked collections in storage no longer agree with those in memory.
-      const replacesLinked =
-        problem !== null && changedNames.some((name) => LINKED_NAMES.includes(name));
-      await writeCollections(data, replacesLinked ? COLLECTION_NAMES : changedNames);
-      if (replacesLinked) problem = null;
-    },
-
-    async replaceData(data) {
-      if (problem === 'newerVersion') {
-        throw new Error('Storage is not writable: it holds a newer schemaVersion');
+      if (problem !== null && changedNames.some((name) => LINKED_NAMES.includes(name))) {
+        return replaceData(data);
       }
-      await writeCollections(data, COLLECTION_NAMES);
-      problem = null;
+
+      const changes = Object.fromEntries(changedNames.map((name) => [name, data[name]]));
+      const deferredEvents = listDeferredEvents(storedData.events, data);
+      if (deferredEvents) {
+        const { events, ...otherChanges } = changes;
+        await writeValues({ ...otherChanges, runtime: { ...data.runtime, deferredEvents } });
+        storedData = { ...data, events: storedData.events };
+      } else {
+        await writeValues(changes);
+        storedData = data;
+      }
     },
   };
 }

@@ -5,7 +5,7 @@ import pickBy from 'lodash/pickBy';
 import type { AppData, Runtime } from '../app-data';
 import { indexById, keepIfEqual } from '../collections';
 import { getTriggerDefinition } from '../triggers/registry';
-import { listTriggersInUse } from './trigger-matches';
+import { listTriggersInUse } from './trigger-index';
 
 /** Drops the states of deleted or changed triggers, and initializes those that come into use. */
 export function getEditedTriggerStates(

@@ -8,7 +8,7 @@ import { compactLayers } from '../layers/compaction';
 import { findTimedLayer, type Layer } from '../layers/layer';
 import type { LayerContext } from '../layers/layer-context';
 import type { SettingKey, SettingValues } from '../settings/setting-values';
-import { getEarlierMs, toTimestamp } from '../timestamps';
+import { toTimestamp } from '../timestamps';
 import type { SourceStates } from '../triggers/source-state';
 import { listActivations } from './activations';
 import type { Command } from './command';
@@ -131,16 +131,17 @@ function getWakeUpMs(
   nowMs: number,
 ): number | null {
   const timedLayer = findTimedLayer(runtime.layers);
-  let wakeUpMs = timedLayer ? Date.parse(timedLayer.endAt) : null;
-  for (const { boundaryMs } of matches.groups.values()) {
-    wakeUpMs = getEarlierMs(wakeUpMs, boundaryMs);
+  let wakeUpMs = timedLayer ? Date.parse(timedLayer.endAt) : Infinity;
+  for (const { boundaryMs } of matches.typeStatuses.values()) {
+    wakeUpMs = Math.min(wakeUpMs, boundaryMs);
   }
   for (const event of events) {
-    const deadlineMs = event.delayStartedAt === null ? null : getDeadlineMs(event);
+    if (event.delayStartedAt === null) continue;
     // A past deadline waits for a pending source, whose timeout is a boundary.
-    if (deadlineMs !== null && deadlineMs > nowMs) wakeUpMs = getEarlierMs(wakeUpMs, deadlineMs);
+    const deadlineMs = getDeadlineMs(event);
+    if (deadlineMs !== null && deadlineMs > nowMs) wakeUpMs = Math.min(wakeUpMs, deadlineMs);
   }
-  return wakeUpMs;
+  return wakeUpMs === Infinity ? null : wakeUpMs;
 }
 
 /** The app's one set of rules. The engine, the forecast and the explanations all call it. */
@@ -153,13 +154,18 @@ export function evaluateAutomation(input: EvaluationInput): Evaluation {
     edited.appSettings.eventsEnabled !== data.appSettings.eventsEnabled;
   const previousMatches = areEventsEdited ? null : input.previousMatches;
 
-  const { matches, triggerStates, changedEventIds } = updateTriggerMatches(
+  const { matches, triggerStates, changedEventIndexes } = updateTriggerMatches(
     previousMatches ?? createTriggerMatches(edited),
     areEventsEdited ? getEditedTriggerStates(data, edited, nowMs) : data.runtime.triggerStates,
     sources,
     nowMs,
   );
-  const transitions = transitionEvents(edited, matches, previousMatches && changedEventIds, nowMs);
+  const transitions = transitionEvents(
+    edited,
+    matches,
+    previousMatches && changedEventIndexes,
+    nowMs,
+  );
   const draft = changeLayers(input, edited, transitions, matches);
   const { layers, activeProfileId, ...effects } = getLayerEffects(input, edited, draft);
 

@@ -41,11 +41,24 @@ export function listEventsEndedByEdit(previous: AppData, edited: AppData): Autom
   });
 }
 
-/** Drives the events in `changedEventIds` (all when null), and those that are delayed or paused. */
+/** Adds the events that time alone can move on: the delayed and the paused ones. */
+function listAffectedIndexes(
+  events: readonly AutomationEvent[],
+  changedEventIndexes: ReadonlySet<number> | null,
+): Iterable<number> {
+  if (changedEventIndexes === null) return events.keys();
+  const indexes = new Set(changedEventIndexes);
+  events.forEach((event, index) => {
+    if (event.delayStartedAt !== null || event.state === 'paused') indexes.add(index);
+  });
+  return indexes;
+}
+
+/** Drives the events at `changedEventIndexes`, or all of them when that is null. */
 export function transitionEvents(
   data: AppData,
   matches: TriggerMatches,
-  changedEventIds: ReadonlySet<string> | null,
+  changedEventIndexes: ReadonlySet<number> | null,
   nowMs: number,
 ): EventTransitions {
   const startedEvents: AutomationEvent[] = [];
@@ -78,15 +91,16 @@ export function transitionEvents(
     return next;
   }
 
-  const { eventsEnabled } = data.appSettings;
-  const events = updateEvents(data.events, (event) => {
-    if (!eventsEnabled) return sendSignal(event, 'suspend', nowMs);
-    const isAffected =
-      changedEventIds === null ||
-      changedEventIds.has(event.id) ||
-      event.delayStartedAt !== null ||
-      event.state === 'paused';
-    return isAffected ? transitionEvent(event) : event;
-  });
+  let { events } = data;
+  for (const index of listAffectedIndexes(data.events, changedEventIndexes)) {
+    const event = data.events[index];
+    if (!event) continue;
+    const next = data.appSettings.eventsEnabled
+      ? transitionEvent(event)
+      : sendSignal(event, 'suspend', nowMs);
+    if (next === event) continue;
+    if (events === data.events) events = data.events.slice();
+    events[index] = next;
+  }
   return { events, startedEvents, endedEvents, loopingEvents, recentStarts };
 }

@@ -15,7 +15,7 @@ function needsSampling(event: AutomationEvent, matches: TriggerMatches): boolean
   return (matches.triggersByEventId.get(event.id) ?? []).every((trigger) => {
     if (isSampled(trigger)) return true;
     const isRead =
-      trigger.type === 'time' || matches.groups.get(trigger.type)?.source !== undefined;
+      trigger.type === 'time' || matches.typeStatuses.get(trigger.type)?.source !== undefined;
     return isRead && getTriggerMatch(matches, trigger) !== decidingMatch;
   });
 }

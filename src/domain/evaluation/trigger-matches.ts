@@ -2,73 +2,47 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 
 import type { AppData, Runtime } from '../app-data';
-import { groupByKey, indexById } from '../collections';
 import type { AutomationEvent } from '../events/event';
-import { getEarlierMs } from '../timestamps';
 import {
   combineMatches,
   type Match,
   matchTrigger,
   type TriggerResult,
 } from '../triggers/match-trigger';
-import { isSampled } from '../triggers/registry';
 import type { SourceState, SourceStates } from '../triggers/source-state';
 import type { Trigger, TriggerType } from '../triggers/trigger';
+import { createTriggerIndex, type TriggerEntry, type TriggerIndex } from './trigger-index';
 
 type TriggerStates = Runtime['triggerStates'];
 
 const EMPTY_STATE = {};
 
-/** The triggers of one type, with their results for one state of the source. */
-type TriggerGroup = {
-  triggers: Trigger[];
-  hasSampledTriggers: boolean;
-  source: SourceState | undefined;
-  results: ReadonlyMap<string, TriggerResult>;
-  /** The earliest boundary among `results`. */
-  boundaryMs: number | null;
-};
+/** The source state that a type's triggers were matched against, and their earliest boundary. */
+type TypeStatus = { source: SourceState | undefined; boundaryMs: number };
 
 /** The results of the triggers in use. An evaluation reuses those that are still valid. */
-export type TriggerMatches = {
-  triggersByEventId: ReadonlyMap<string, Trigger[]>;
-  groups: ReadonlyMap<TriggerType, TriggerGroup>;
+export type TriggerMatches = TriggerIndex & {
+  typeStatuses: Map<TriggerType, TypeStatus>;
+  results: (TriggerResult | undefined)[];
+  /** For each event, how many of its triggers decide it on their own. */
+  decidingCounts: number[];
 };
 
 type MatchUpdate = {
   matches: TriggerMatches;
   triggerStates: TriggerStates;
-  /** The events with a trigger whose match changed. */
-  changedEventIds: ReadonlySet<string>;
+  /** The indexes of the events whose combined match may have changed. */
+  changedEventIndexes: Set<number>;
 };
 
-/** The enabled triggers of the events that can start. */
-export function listTriggersInUse({ triggers, events, appSettings }: AppData): Trigger[] {
-  if (!appSettings.eventsEnabled) return [];
-  const eventsById = indexById(events);
-  return triggers.filter(
-    ({ enabled, eventId }) => enabled && eventsById.get(eventId)?.state !== 'stopped',
-  );
-}
-
-/** Indexes the triggers in use; a boundary of -Infinity makes the first update match them all. */
 export function createTriggerMatches(data: AppData): TriggerMatches {
-  const triggersInUse = listTriggersInUse(data);
-  const groups = new Map<TriggerType, TriggerGroup>();
-  for (const [type, triggers] of groupByKey(triggersInUse, (trigger) => trigger.type)) {
-    groups.set(type, {
-      triggers,
-      hasSampledTriggers: triggers.some(isSampled),
-      source: undefined,
-      results: new Map(),
-      boundaryMs: -Infinity,
-    });
-  }
-  return { triggersByEventId: groupByKey(triggersInUse, ({ eventId }) => eventId), groups };
-}
-
-function isPast(boundaryMs: number | null, nowMs: number): boolean {
-  return boundaryMs !== null && boundaryMs <= nowMs;
+  const index = createTriggerIndex(data);
+  return {
+    ...index,
+    typeStatuses: new Map(),
+    results: Array<undefined>(index.resultIndexes.size).fill(undefined),
+    decidingCounts: Array<number>(data.events.length).fill(0),
+  };
 }
 
 function applyStateChanges(states: TriggerStates, changes: TriggerStates): TriggerStates {
@@ -92,41 +66,64 @@ export function updateTriggerMatches(
   sources: SourceStates,
   nowMs: number,
 ): MatchUpdate {
-  const groups = new Map(previous.groups);
-  const changedEventIds = new Set<string>();
+  const typeStatuses = new Map(previous.typeStatuses);
+  const results = previous.results.slice();
+  const decidingCounts = previous.decidingCounts.slice();
+  const changedEventIndexes = new Set<number>();
   const stateChanges: TriggerStates = {};
+  const sharedResults = Array<TriggerResult | undefined>(results.length);
 
-  for (const [type, group] of previous.groups) {
+  function countChange(
+    { eventIndex, decidingMatch }: TriggerEntry,
+    from: Match | undefined,
+    to: Match,
+  ): void {
+    const otherCount = (decidingCounts[eventIndex] ?? 0) - (from === decidingMatch ? 1 : 0);
+    decidingCounts[eventIndex] = otherCount + (to === decidingMatch ? 1 : 0);
+    // While another trigger decides the event, this one's change does not matter.
+    if (otherCount === 0) changedEventIndexes.add(eventIndex);
+  }
+
+  for (const [type, { entries }] of previous.groups) {
     const source = type === 'time' ? undefined : sources[type];
-    const isSourceChanged = source !== group.source;
-    if (!isSourceChanged && !isPast(group.boundaryMs, nowMs)) continue;
+    const status = typeStatuses.get(type);
+    const isSourceChanged = !status || source !== status.source;
+    if (!isSourceChanged && status.boundaryMs > nowMs) continue;
 
-    const results = new Map<string, TriggerResult>();
-    let boundaryMs: number | null = null;
-    for (const trigger of group.triggers) {
-      const previousResult = group.results.get(trigger.id);
+    let boundaryMs = Infinity;
+    for (const entry of entries) {
+      const previousResult = results[entry.resultIndex];
       let result = previousResult;
-      if (!result || isSourceChanged || isPast(result.boundaryMs, nowMs)) {
-        const state = triggerStates[trigger.id] ?? EMPTY_STATE;
-        result = matchTrigger(trigger, source, state, nowMs);
-        if (result.match !== previousResult?.match) changedEventIds.add(trigger.eventId);
+      if (!result || isSourceChanged || result.boundaryMs <= nowMs) {
+        const { trigger } = entry;
+        const state = previousResult?.state ?? triggerStates[trigger.id] ?? EMPTY_STATE;
+        result =
+          state === EMPTY_STATE
+            ? (sharedResults[entry.conditionIndex] ??= matchTrigger(trigger, source, state, nowMs))
+            : matchTrigger(trigger, source, state, nowMs);
+        results[entry.resultIndex] = result;
         if (result.state !== state) stateChanges[trigger.id] = result.state;
+        if (result.match !== previousResult?.match)
+          countChange(entry, previousResult?.match, result.match);
       }
-      results.set(trigger.id, result);
-      boundaryMs = getEarlierMs(boundaryMs, result.boundaryMs);
+      if (result.boundaryMs < boundaryMs) boundaryMs = result.boundaryMs;
     }
-    groups.set(type, { ...group, source, results, boundaryMs });
+    typeStatuses.set(type, { source, boundaryMs });
   }
 
   return {
-    matches: { triggersByEventId: previous.triggersByEventId, groups },
+    matches: { ...previous, typeStatuses, results, decidingCounts },
     triggerStates: applyStateChanges(triggerStates, stateChanges),
-    changedEventIds,
+    changedEventIndexes,
   };
 }
 
-export function getTriggerMatch(matches: TriggerMatches, trigger: Trigger): Match {
-  return matches.groups.get(trigger.type)?.results.get(trigger.id)?.match ?? 'unmatched';
+/** `trigger` is one of `matches.triggersByEventId`. */
+export function getTriggerMatch(
+  { results, resultIndexes }: TriggerMatches,
+  trigger: Trigger,
+): Match {
+  return results[resultIndexes.get(trigger) ?? -1]?.match ?? 'unmatched';
 }
 
 export function getEventMatch(matches: TriggerMatches, event: AutomationEvent): Match {

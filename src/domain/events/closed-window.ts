@@ -19,7 +19,7 @@ export function hasWindowClosedSinceStart(
   return triggers.some((trigger) => {
     if (trigger.type !== 'time') return false;
     const { match, boundaryMs } = matchTrigger(trigger, undefined, {}, startMs);
-    if (match !== 'matched' || boundaryMs === null) return false;
+    if (match !== 'matched') return false;
     const endMs = boundaryMs + event.endDelaySec * SECOND_MS;
     return endMs <= nowMs && matchTrigger(trigger, undefined, {}, endMs).match !== 'matched';
   });

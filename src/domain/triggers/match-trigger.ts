@@ -13,8 +13,8 @@ export type Match = 'matched' | 'unmatched' | 'pending';
 
 export type TriggerResult = {
   match: Match;
-  /** The next instant at which `match` can change without a new reading. */
-  boundaryMs: number | null;
+  /** The next instant at which `match` can change without a new reading, or Infinity. */
+  boundaryMs: number;
   state: TriggerState;
 };
 
@@ -29,7 +29,7 @@ function waitForAnswer(state: TriggerState, nowMs: number): TriggerResult {
   const timeoutMs = Date.parse(noAnswerSince) + NO_ANSWER_TIMEOUT_MS;
   return nowMs < timeoutMs
     ? { match: 'pending', boundaryMs: timeoutMs, state: { ...state, noAnswerSince } }
-    : { match: 'unmatched', boundaryMs: null, state };
+    : { match: 'unmatched', boundaryMs: Infinity, state };
 }
 
 /** `sourceState` is undefined while nothing reads the source; a time trigger ignores it. */
@@ -40,9 +40,9 @@ export function matchTrigger(
   nowMs: number,
 ): TriggerResult {
   const source = trigger.type === 'time' ? CLOCK_SOURCE : sourceState;
-  if (!source) return { match: 'pending', boundaryMs: null, state: clearNoAnswer(state) };
+  if (!source) return { match: 'pending', boundaryMs: Infinity, state: clearNoAnswer(state) };
   if (source.status === 'denied' || source.status === 'unsupported') {
-    return { match: 'unmatched', boundaryMs: null, state: clearNoAnswer(state) };
+    return { match: 'unmatched', boundaryMs: Infinity, state: clearNoAnswer(state) };
   }
 
   const definition = getTriggerDefinition(trigger.type);
@@ -53,7 +53,7 @@ export function matchTrigger(
   if (outcome.isMatch === null) return waitForAnswer(state, nowMs);
   return {
     match: outcome.isMatch !== trigger.isNegated ? 'matched' : 'unmatched',
-    boundaryMs: outcome.boundaryMs ?? null,
+    boundaryMs: outcome.boundaryMs ?? Infinity,
     state: outcome.state ?? clearNoAnswer(state),
   };
 }

@@ -16,8 +16,7 @@ export const timeParamsSchema = z.object({
 
 export type TimeParams = z.infer<typeof timeParamsSchema>;
 
-/** From yesterday, whose window may cross midnight, to the same weekday next week. */
-const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
+const DAY_MINUTES = 24 * 60;
 
 function getMinuteOfDay(clockTime: string): number {
   return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
@@ -35,19 +34,31 @@ export function getNextClockTimeMs(clockTime: string, nowMs: number): number {
   return todayMs > nowMs ? todayMs : getLocalTimeMs(addDays(nowMs, 1), minuteOfDay);
 }
 
+/** Lists the windows up to the first that begins after both `nowMs` and the window before it. */
 function listWindows({ days, start, end }: TimeParams, nowMs: number): Interval[] {
   const today = new Date(nowMs);
+  const weekday = today.getDay();
   const startMinute = getMinuteOfDay(start);
-  const durationMinutes = (getMinuteOfDay(end) - startMinute + 1440) % 1440 || 1440;
+  const durationMinutes =
+    (getMinuteOfDay(end) - startMinute + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
 
-  return DAY_OFFSETS.filter((offset) => days.includes((today.getDay() + offset + 7) % 7)).map(
-    (offset) => {
-      const startMs = getLocalTimeMs(today, offset * 1440 + startMinute);
-      const endMs = getLocalTimeMs(today, offset * 1440 + startMinute + durationMinutes);
-      // A skipped hour can move the start past the end; the window then keeps its duration.
-      return { startMs, endMs: endMs > startMs ? endMs : startMs + durationMinutes * MINUTE_MS };
-    },
-  );
+  const windows: Interval[] = [];
+  // Yesterday's window may cross midnight, and the next one may be a whole week away.
+  for (let dayOffset = -1; dayOffset <= 7; dayOffset += 1) {
+    if (!days.includes((weekday + dayOffset + 7) % 7)) continue;
+    const startMs = getLocalTimeMs(today, dayOffset * DAY_MINUTES + startMinute);
+    const localEndMs = getLocalTimeMs(
+      today,
+      dayOffset * DAY_MINUTES + startMinute + durationMinutes,
+    );
+    // A skipped hour can move the start past the end; the window then keeps its duration.
+    const endMs = localEndMs > startMs ? localEndMs : startMs + durationMinutes * MINUTE_MS;
+    if (endMs <= nowMs) continue;
+    const isAfterGap = startMs > (windows.at(-1)?.endMs ?? nowMs);
+    windows.push({ startMs, endMs });
+    if (isAfterGap) break;
+  }
+  return windows;
 }
 
 /** The time trigger reads the clock alone, so its reading is null. */

@@ -7,7 +7,7 @@ import { matchTrigger, type TriggerResult } from '../triggers/match-trigger';
 import { getTriggerDefinition } from '../triggers/registry';
 import type { SourceState, SourceStates } from '../triggers/source-state';
 import type { Trigger } from '../triggers/trigger';
-import { listTriggersInUse } from './trigger-matches';
+import { listTriggersInUse } from './trigger-index';
 
 /** The result that a trigger, saved or not, has at present. */
 export type TriggerPreview = TriggerResult & { trigger: Trigger; source: SourceState | undefined };

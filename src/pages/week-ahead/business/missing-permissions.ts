@@ -1,6 +1,6 @@
 import type { AppData } from '@/domain/app-data';
 import { groupByKey, indexById } from '@/domain/collections';
-import { listTriggersInUse } from '@/domain/evaluation/trigger-matches';
+import { listTriggersInUse } from '@/domain/evaluation/trigger-index';
 import { flattenSettings, getSettingKeys } from '@/domain/settings/setting-values';
 import type { AccessLookup } from '@/engine/access';
 import { PERMISSION_IDS, type PermissionId, type PermissionStatuses } from '@/ports/permissions';

@@ -3,25 +3,23 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_SEED } from '../../dev/sample-data';
 import { SIMULATOR_PATH } from '../../dev/simulator/simulator-path';
 import type { Scene } from '../support/scenes';
+import { chooseRadio, pressButton, showLauncher } from '../support/simulator-page';
 
 const SIMULATOR: Omit<Scene, 'name'> = { route: SIMULATOR_PATH, viewports: ['desktop'] };
 
-const chooseOption = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
-
 async function showHomeScreen(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Go to home screen' }).click();
-  await chooseOption(page, 'Home screen');
+  await showLauncher(page);
+  await chooseRadio(page, 'Home screen');
 }
 
 export const scenes: Scene[] = [
   { ...SIMULATOR, name: 'simulator-sources', seed: SAMPLE_SEED },
-  { ...SIMULATOR, name: 'simulator-access', runSteps: ({ page }) => chooseOption(page, 'Access') },
+  { ...SIMULATOR, name: 'simulator-access', runSteps: ({ page }) => chooseRadio(page, 'Access') },
   {
     ...SIMULATOR,
     name: 'simulator-tablet',
     seed: SAMPLE_SEED,
-    runSteps: ({ page }) => chooseOption(page, 'Tablet'),
+    runSteps: ({ page }) => chooseRadio(page, 'Tablet'),
   },
   { ...SIMULATOR, name: 'home-screen-empty', runSteps: ({ page }) => showHomeScreen(page) },
   {
@@ -47,7 +45,7 @@ export const scenes: Scene[] = [
     seed: SAMPLE_SEED,
     async runSteps({ page }) {
       await showHomeScreen(page);
-      await page.getByRole('button', { name: 'Quick Settings tile' }).click();
+      await pressButton(page, 'Quick Settings tile');
     },
   },
 ];

@@ -10,7 +10,6 @@ import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/text/time-text';
 
 import { usePhoneState } from '../../browser-phone/usePhoneState';
-import { ToggleChip } from '../components/ToggleChip';
 import { WrapRow } from '../components/WrapRow';
 import { usePhone } from '../phone-context';
 import { SetTimeDialog } from './SetTimeDialog';
@@ -43,7 +42,11 @@ export function ClockCard(): ReactElement {
             {format(nowMs, 'EEEE d MMMM yyyy')}
           </AppText>
         </View>
-        <ToggleChip label="Clock runs" value={isClockRunning} onChange={phone.clock.setRunning} />
+        <Chip
+          label={isClockRunning ? 'Freeze clock' : 'Run clock'}
+          icon={isClockRunning ? 'pause' : 'play'}
+          onPress={() => phone.clock.setRunning(!isClockRunning)}
+        />
       </WrapRow>
       <WrapRow>
         {STEPS.map(({ label, minuteCount }) => (

@@ -25,17 +25,8 @@ export function ControlPanel(): ReactElement {
   const [hasTwoColumns, setHasTwoColumns] = useState(true);
   const Tab = TABS[tabName];
 
-  const phoneState = (
-    <>
-      <ClockCard />
-      <SettingsCard />
-    </>
-  );
-  const tabs = (
-    <>
-      <SegmentedControl label="Panel" options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
-      <Tab />
-    </>
+  const tabBar = (
+    <SegmentedControl label="Panel" options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
   );
 
   return (
@@ -48,13 +39,18 @@ export function ControlPanel(): ReactElement {
       }
     >
       <ScrollView style={styles.column} contentContainerStyle={styles.content}>
-        {phoneState}
-        {!hasTwoColumns && tabs}
+        <ClockCard />
+        <SettingsCard />
+        {!hasTwoColumns && tabBar}
+        {!hasTwoColumns && <Tab />}
       </ScrollView>
       {hasTwoColumns && (
-        <ScrollView style={styles.column} contentContainerStyle={styles.content}>
-          {tabs}
-        </ScrollView>
+        <View style={styles.column}>
+          {tabBar}
+          <ScrollView key={tabName} contentContainerStyle={styles.content}>
+            <Tab />
+          </ScrollView>
+        </View>
       )}
     </View>
   );
@@ -62,6 +58,6 @@ export function ControlPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  column: { flex: 1, flexBasis: 0 },
-  content: { gap: spacing.gap, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  column: { flex: 1, flexBasis: 0, gap: spacing.gap },
+  content: { gap: spacing.gap, paddingBottom: spacing.lg },
 });

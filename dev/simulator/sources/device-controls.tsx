@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
@@ -30,7 +31,7 @@ function BatteryControl({ reading, onChange }: SourceControlProps<'battery'>): R
         onChange={(event) => onChange({ ...reading, levelPct: event.target.valueAsNumber })}
         style={{ flex: 1, accentColor: colors.text.accent }}
       />
-      <AppText variant="bodyStrong" style={{ width: sizes.tile.sm }}>
+      <AppText variant="bodyStrong" style={styles.level}>
         {reading.levelPct}%
       </AppText>
       <ToggleChip
@@ -116,3 +117,6 @@ export const DEVICE_CONTROLS: SourceControls<
   application: ApplicationControl,
   location: LocationControl,
 };
+
+// A fixed width keeps the slider from resizing while it is dragged.
+const styles = StyleSheet.create({ level: { width: sizes.tile.sm } });

@@ -9,12 +9,12 @@ import type { HomeModule, Launch } from '../../../modules/attune-device/src/home
 const ORIGINS_BY_ACTION = new Map<string | null, LaunchOrigin>([
   ['android.intent.action.MAIN', 'home'],
   ['app.attune.device.OPEN_FROM_WIDGET', 'widget'],
-  ['app.attune.device.OPEN_FROM_TILE', 'tile'],
+  ['app.attune.device.OPEN_ACTIVATOR', 'tile'],
   ['expo.modules.notifications.OPEN_APP_ACTION', 'notif'],
 ]);
 
 function getLaunchOrigin(launch: Launch | null): LaunchOrigin | null {
-  // The recent apps screen resends the intent that first opened the task.
+  // The recent apps screen and a recreated activity repeat the intent that first opened the task.
   if (launch === null || launch.isFromHistory) return null;
   return ORIGINS_BY_ACTION.get(launch.action) ?? null;
 }
@@ -31,6 +31,9 @@ export function createAndroidAppWindow(
       });
       return () => subscription.remove();
     },
-    moveToBack: () => homeModule.moveTaskToBack(),
+    async moveToBack() {
+      const isMoved = await homeModule.moveTaskToBack();
+      if (!isMoved) throw new Error('moveTaskToBack returned false: the window is still in front');
+    },
   };
 }

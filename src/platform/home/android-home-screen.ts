@@ -10,6 +10,9 @@ import type {
 /** Maps an icon to its code point, or its character, in the Ionicons font. */
 type GlyphMap = Record<ProfileIconName, number | string>;
 
+/** The rows and their icon bitmaps must fit in one binder transaction, whose buffer is 1 MB. */
+const MAX_LIST_ROW_COUNT = 25;
+
 function toNativeProfile(
   { id, name, icon, color }: HomeScreenProfile,
   glyphMap: GlyphMap,
@@ -24,7 +27,7 @@ function toNativeProfile(
 }
 
 function toNativeSnapshot(snapshot: HomeScreenSnapshot, glyphMap: GlyphMap): NativeSnapshot {
-  const { theme, title, subtitle, emptyListText } = snapshot;
+  const { theme, title, subtitle, emptyListText, listedProfileIds } = snapshot;
   const profiles = snapshot.profiles.map((profile) => toNativeProfile(profile, glyphMap));
   const profilesById = new Map(profiles.map((profile) => [profile.id, profile]));
   return {
@@ -34,7 +37,10 @@ function toNativeSnapshot(snapshot: HomeScreenSnapshot, glyphMap: GlyphMap): Nat
     emptyListText,
     profiles,
     activeProfile: profiles.find(({ id }) => id === snapshot.activeProfileId) ?? null,
-    listedProfiles: snapshot.listedProfileIds.flatMap((id) => profilesById.get(id) ?? []),
+    listedProfiles: listedProfileIds
+      .slice(0, MAX_LIST_ROW_COUNT)
+      .flatMap((id) => profilesById.get(id) ?? []),
+    isListTruncated: listedProfileIds.length > MAX_LIST_ROW_COUNT,
   };
 }
 

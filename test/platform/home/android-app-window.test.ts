@@ -17,7 +17,7 @@ function createLaunch(action: string | null, isFromHistory = false): Launch {
 
 function createAppWindow(pendingLaunch: Launch | null = null) {
   const listeners = new Set<(launch: Launch) => void>();
-  const moveTaskToBack = jest.fn(() => Promise.resolve());
+  const moveTaskToBack = jest.fn(() => Promise.resolve(true));
   const appWindow = createAndroidAppWindow({
     takeLaunch: () => Promise.resolve(pendingLaunch),
     moveTaskToBack,
@@ -33,7 +33,7 @@ function createAppWindow(pendingLaunch: Launch | null = null) {
 test.each([
   ['home', MAIN_ACTION],
   ['widget', readKotlinAction('ACTION_OPEN_FROM_WIDGET')],
-  ['tile', readKotlinAction('ACTION_OPEN_FROM_TILE')],
+  ['tile', readKotlinAction('ACTION_OPEN_ACTIVATOR')],
   ['notif', readKotlinAction('ACTION_OPEN_FROM_NOTIFICATION')],
 ])('a cold start has the origin %s for %s', async (origin, action) => {
   expect(await createAppWindow(createLaunch(action)).appWindow.takeLaunchOrigin()).toBe(origin);
@@ -78,4 +78,10 @@ test('moveToBack moves the task to the back', async () => {
   const { appWindow, moveTaskToBack } = createAppWindow();
   await appWindow.moveToBack();
   expect(moveTaskToBack).toHaveBeenCalledTimes(1);
+});
+
+test('moveToBack rejects when Android keeps the window in front', async () => {
+  const { appWindow, moveTaskToBack } = createAppWindow();
+  moveTaskToBack.mockResolvedValue(false);
+  await expect(appWindow.moveToBack()).rejects.toThrow('still in front');
 });

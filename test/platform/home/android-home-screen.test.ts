@@ -38,6 +38,12 @@ async function saveSnapshot(overrides: Partial<HomeScreenSnapshot>) {
   return JSON.parse(homeModule.saveSnapshot.mock.calls[0]![0]) as NativeSnapshot;
 }
 
+function saveListedProfiles(profileCount: number) {
+  const listedProfileIds = Array.from({ length: profileCount }, (_, index) => `profile-${index}`);
+  const profiles = listedProfileIds.map((id) => ({ ...WORK, id }));
+  return saveSnapshot({ profiles, listedProfileIds });
+}
+
 test('the active profile reaches the widgets with the glyph of its icon', async () => {
   expect((await saveSnapshot({ activeProfileId: 'work' })).activeProfile).toEqual(NATIVE_WORK);
 });
@@ -49,6 +55,18 @@ test('the widgets have no active profile when none is active', async () => {
 test('the list widget gets the listed profiles in their order', async () => {
   const { listedProfiles } = await saveSnapshot({ listedProfileIds: ['home', 'work'] });
   expect(listedProfiles.map(({ name }) => name)).toEqual(['Home', 'Work']);
+});
+
+test('of 1,000 profiles the list widget gets the first 25', async () => {
+  const { profiles, listedProfiles } = await saveListedProfiles(1000);
+  expect(listedProfiles).toEqual(profiles.slice(0, 25));
+});
+
+test.each([
+  [25, false],
+  [26, true],
+])('with %i profiles, offering "Show all profiles" is %s', async (profileCount, expected) => {
+  expect((await saveListedProfiles(profileCount)).isListTruncated).toBe(expected);
 });
 
 test('a profile that is not listed still keeps its shortcut enabled', async () => {

@@ -72,8 +72,6 @@ export async function runScenario(
   const { storageProblem } = getState(phone.engine.store);
   if (storageProblem)
     throw new Error('The setup has a duplicate id, a dangling reference or a loop');
-  // The first line lists the writes of the first step, not those of the start.
-  phone.writes.length = 0;
 
   for (const step of scenario.steps) {
     await runStep(phone, step);

@@ -1,23 +1,19 @@
 import once from 'lodash/once';
 
-import { mergeSetups, withSetup } from '@/domain/backup/apply-backup';
-import { indexById, keepIfEqual } from '@/domain/collections';
-import type { SettingKey } from '@/domain/settings/setting-values';
-import { findSetupProblem } from '@/domain/setup-validation';
+import { indexById } from '@/domain/collections';
 import type { Services } from '@/ports/services';
 import type { Unsubscribe } from '@/ports/unsubscribe';
 
 import { listBackups } from './automatic-backups';
 import { createAutomationRunner, type EngineParts } from './automation-runner';
-import { runPortCall } from './call-port';
-import { readCapabilities } from './capabilities';
+import { createCapabilityRefresh } from './capability-refresh';
 import { createEditCommands } from './edit-commands';
 import type { Engine } from './engine-types';
+import { alertOnLostSetup, loadAndEvaluate } from './loading';
 import { createPersistence } from './persistence';
-import { planSkippedSettings } from './skipped-settings';
 import { createSourceSubscriptions } from './source-subscriptions';
 import { createStatusPublisher } from './status-publisher';
-import { createStore, getState, updateState } from './store';
+import { createStore, getState } from './store';
 import { createTaskQueues, type Enqueue } from './task-queues';
 import { createWakeUps } from './wake-ups';
 
@@ -25,7 +21,6 @@ export function createEngine(services: Services): Engine {
   const { createQueue, waitUntilIdle } = createTaskQueues();
   const commandQueue = createQueue();
   const enqueueOutput = createQueue();
-  const enqueueCapabilityRefresh = createQueue();
 
   const store = createStore();
   const persistence = createPersistence(store, services.storage);
@@ -46,59 +41,15 @@ export function createEngine(services: Services): Engine {
     enqueueOutput,
   };
   const runner = createAutomationRunner(parts);
+  const refreshCapabilities = createCapabilityRefresh(parts, runner, commandQueue, createQueue());
   let unsubscribeFromPermissions: Unsubscribe | undefined;
-
-  /** Edits that were made while storage was unreadable join the data that is read now. */
-  async function loadAndEvaluate(): Promise<void> {
-    const unstoredData = persistence.isUnread() ? getState(store).data : null;
-    await Promise.all([persistence.loadData(), wakeUps.restoreAlarm()]);
-    runner.invalidateMatches();
-    await runner.finishPendingChange();
-
-    const { data } = getState(store);
-    const editedData = unstoredData && withSetup(data, mergeSetups(data, unstoredData));
-    const hasEdits = editedData !== null && findSetupProblem(editedData) === null;
-    await runner.runCommand(hasEdits ? { type: 'edit', editedData } : { type: 'check' });
-  }
-
-  /** Runs beside the command queue, because its many device calls would delay a signal. */
-  function refreshCapabilities(): Promise<void> {
-    return enqueueCapabilityRefresh(async () => {
-      const previous = getState(store).capabilities;
-      const capabilities = keepIfEqual(previous, (await readCapabilities(services)) ?? previous);
-      updateState(store, { capabilities });
-
-      const isNewlyAllowed = (key: SettingKey): boolean =>
-        capabilities?.settings[key] === 'ok' && previous?.settings[key] !== 'ok';
-      await commandQueue(async () => {
-        const { data } = getState(store);
-        const nowMs = services.clock.getNowMs();
-        await runner.runChange(
-          await planSkippedSettings(data, services.deviceSettings, isNewlyAllowed, nowMs),
-        );
-        if (previous === null || capabilities === previous) return;
-        // A notification that Android refused earlier may be allowed now.
-        statusPublisher.invalidateStatus();
-        await runner.runCommand({ type: 'check' });
-      });
-    });
-  }
-
-  async function alertOnLostSetup(): Promise<void> {
-    const { storageProblem } = getState(store);
-    if (storageProblem !== 'corruptSetup' && !persistence.isUnread()) return;
-    const body = 'Events are not running. Open Attune to recover them.';
-    await runPortCall('showAlert', () =>
-      services.notifications.showAlert('Attune could not read your profiles', body),
-    );
-  }
 
   const start = once(() => {
     unsubscribeFromPermissions = services.permissions.subscribe(() => void runCheck());
     return commandQueue(async () => {
-      await loadAndEvaluate();
+      await loadAndEvaluate(parts, runner);
       void refreshCapabilities();
-      void enqueueOutput(alertOnLostSetup);
+      void enqueueOutput(() => alertOnLostSetup(parts));
     });
   });
 
@@ -113,7 +64,7 @@ export function createEngine(services: Services): Engine {
       wakeUps.invalidateAlarm();
       runner.invalidateMatches();
       await sources.refreshStates();
-      if (getState(store).storageProblem === 'readFailed') await loadAndEvaluate();
+      if (getState(store).storageProblem === 'readFailed') await loadAndEvaluate(parts, runner);
       else await runner.runCommand({ type: 'check' });
       capabilityRefresh = refreshCapabilities();
     });
@@ -161,7 +112,7 @@ export function createEngine(services: Services): Engine {
     retryStorage: () =>
       enqueueCommand(() =>
         persistence.isStored() || persistence.isUnread()
-          ? loadAndEvaluate()
+          ? loadAndEvaluate(parts, runner)
           : persistence.commitData(getState(store).data),
       ),
 

@@ -88,6 +88,21 @@ test('an app is not launched for a profile that starts beneath a higher one', as
   expect(phone.writes.map(({ key }) => key)).toEqual(['bluetooth', 'ringerMode']);
 });
 
+test('an app is not launched again when the global switch comes back on', async () => {
+  const phone = await startPhone({ events: [{ ...office, startProfileId: 'car' }], time: '10:00' });
+  await phone.engine.setEventsEnabled(false);
+  await phone.engine.setEventsEnabled(true);
+  expect(phone.writes.map(({ key }) => key)).not.toContain('launchAppId');
+});
+
+test('an app is launched on each start of an event that left its profile on', async () => {
+  const phone = await startPhone({
+    events: [{ ...office, startProfileId: 'car', undoPrevious: false }],
+  });
+  await phone.advanceClock(getTimeMs('10:00', 1));
+  expect(phone.writes.filter(({ key }) => key === 'launchAppId')).toHaveLength(2);
+});
+
 test('volumes are inherited per stream', async () => {
   const profiles = [
     { id: 'home', settings: { volumes: { media: 20, alarm: 80 } } },

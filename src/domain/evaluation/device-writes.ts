@@ -10,6 +10,7 @@ import {
 import type { Profile } from '../profiles/profile';
 import { getEffectiveSettings } from '../profiles/source-chain';
 import type { SettingKey, SettingValues } from '../settings/setting-values';
+import type { LayerChange } from './layer-changes';
 
 /** What a list of layers puts on the device. */
 export type LayerOutcome = {
@@ -42,10 +43,22 @@ export function getChangedValues(before: LayerOutcome, after: LayerOutcome): Set
   return Object.fromEntries(changedEntries.map(([key, layer]) => [key, layer.settings[key]]));
 }
 
-/** The actions of a profile that has just become active. */
-export function getActionValues(profileId: string, profiles: readonly Profile[]): SettingValues {
-  const profile = indexById(profiles).get(profileId);
-  if (!profile) return {};
+/** The actions of the profile that one of `changes` has just made the active one. */
+export function getActionValues(
+  changes: readonly LayerChange[],
+  { activeLayer: previous }: LayerOutcome,
+  { activeLayer }: LayerOutcome,
+  profiles: readonly Profile[],
+): SettingValues {
+  if (!activeLayer?.profileId) return {};
+  const isNew = changes.some(({ addedLayer }) => addedLayer?.id === activeLayer.id);
+  const staysOnByEvents =
+    previous?.kind === 'event' &&
+    activeLayer.kind === 'event' &&
+    previous.profileId === activeLayer.profileId;
+  const profile = indexById(profiles).get(activeLayer.profileId);
+  if (!profile || !isNew || staysOnByEvents) return {};
+
   const { launchAppId, lockDevice } = getEffectiveSettings(profile, profiles);
   return { ...(launchAppId && { launchAppId }), ...(lockDevice && { lockDevice }) };
 }

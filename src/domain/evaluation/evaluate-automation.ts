@@ -1,41 +1,18 @@
-import isEmpty from 'lodash/isEmpty';
-
 import { type Activation, appendNotices, type Notice } from '../activation-log';
 import type { AppData } from '../app-data';
-import { indexById, keepIfEqual, withFields } from '../collections';
-import { type AutomationEvent, getDeadlineMs } from '../events/event';
-import { compactLayers } from '../layers/compaction';
-import { findTimedLayer, type Layer } from '../layers/layer';
-import type { LayerContext } from '../layers/layer-context';
+import { withFields } from '../collections';
+import type { AutomationEvent } from '../events/event';
 import type { SettingKey, SettingValues } from '../settings/setting-values';
 import { toTimestamp } from '../timestamps';
 import type { SourceStates } from '../triggers/source-state';
-import { listActivations } from './activations';
 import type { Command } from './command';
-import {
-  getActionValues,
-  getChangedValues,
-  getLayerOutcome,
-  listUnsavedKeys,
-} from './device-writes';
 import { getEditedTriggerStates } from './edited-trigger-states';
-import {
-  type EventTransitions,
-  listEventsEndedByEdit,
-  transitionEvents,
-} from './event-transitions';
-import {
-  applyEdits,
-  applyEventEnds,
-  applyEventStarts,
-  applyManualCommand,
-  applyTimerEnd,
-  type LayerDraft,
-  releaseInterruptedLayers,
-} from './layer-changes';
+import { transitionEvents } from './event-transitions';
+import { changeLayers, getLayerEffects } from './layer-step';
 import { createTriggerMatches, type TriggerMatches, updateTriggerMatches } from './trigger-matches';
+import { getWakeUpMs } from './wake-up';
 
-export type EvaluationInput = {
+type EvaluationInput = {
   data: AppData;
   command: Command;
   sources: SourceStates;
@@ -57,92 +34,6 @@ export type Evaluation = {
   /** The earliest deadline or boundary. */
   wakeUpMs: number | null;
 };
-
-type LayerEffects = Pick<Evaluation, 'writes' | 'unsavedKeys' | 'activations'> & {
-  layers: Layer[];
-  activeProfileId: string | null;
-};
-
-/** Handles the edit, then ends, then starts, then the manual command. */
-function changeLayers(
-  { data, command, nowMs }: EvaluationInput,
-  edited: AppData,
-  transitions: EventTransitions,
-  matches: TriggerMatches,
-): LayerDraft & { events: AutomationEvent[] } {
-  let lastLayerId = Math.max(...data.runtime.layers.map(({ id }) => id));
-  const createLayerId = (): number => (lastLayerId += 1);
-  const { profiles, appSettings } = edited;
-  const before: LayerContext = { profiles, createLayerId, events: indexById(data.events) };
-  const after: LayerContext = { profiles, createLayerId, events: indexById(transitions.events) };
-
-  let draft: LayerDraft = { layers: data.runtime.layers, changes: [] };
-  let { endedEvents } = transitions;
-  if (command.type === 'edit') {
-    draft = applyEdits(draft, data, edited, after);
-    endedEvents = [...listEventsEndedByEdit(data, edited), ...endedEvents];
-  }
-  draft = applyTimerEnd(draft, nowMs, before);
-  draft = applyEventEnds(draft, endedEvents, before);
-  draft = applyEventStarts(draft, transitions.startedEvents, after);
-  draft = releaseInterruptedLayers(draft, appSettings.eventsEnabled, matches, after);
-
-  return command.type === 'activate' || command.type === 'resume'
-    ? applyManualCommand(draft, transitions.events, command, nowMs, after)
-    : { ...draft, events: transitions.events };
-}
-
-function getLayerEffects(
-  { data, nowMs }: EvaluationInput,
-  { profiles }: AppData,
-  { layers, changes, events }: LayerDraft & { events: AutomationEvent[] },
-): LayerEffects {
-  if (layers === data.runtime.layers) {
-    const { activeProfileId } = data.appSettings;
-    return { layers, activeProfileId, writes: {}, unsavedKeys: [], activations: [] };
-  }
-
-  const before = getLayerOutcome(data.runtime.layers, indexById(data.events));
-  const after = getLayerOutcome(layers, indexById(events));
-  const activeProfileId = after.activeLayer?.profileId ?? null;
-  const isActiveLayerNew = changes.some(
-    ({ addedLayer }) => addedLayer && addedLayer.id === after.activeLayer?.id,
-  );
-  const writes = {
-    ...getChangedValues(before, after),
-    ...(isActiveLayerNew && activeProfileId && getActionValues(activeProfileId, profiles)),
-  };
-  const hasWrites = !isEmpty(writes);
-  const compactedLayers = compactLayers(layers);
-  return {
-    // Only an edit can rebuild the layers without changing them.
-    layers:
-      changes.length > 0 ? compactedLayers : keepIfEqual(data.runtime.layers, compactedLayers),
-    activeProfileId,
-    writes,
-    unsavedKeys: listUnsavedKeys(before, after, compactedLayers),
-    activations: listActivations({ changes, before, after, hasWrites, profiles, nowMs }),
-  };
-}
-
-function getWakeUpMs(
-  { events, runtime }: AppData,
-  matches: TriggerMatches,
-  nowMs: number,
-): number | null {
-  const timedLayer = findTimedLayer(runtime.layers);
-  let wakeUpMs = timedLayer ? Date.parse(timedLayer.endAt) : Infinity;
-  for (const { boundaryMs } of matches.typeStatuses.values()) {
-    wakeUpMs = Math.min(wakeUpMs, boundaryMs);
-  }
-  for (const event of events) {
-    if (event.delayStartedAt === null) continue;
-    // A past deadline waits for a pending source, whose timeout is a boundary.
-    const deadlineMs = getDeadlineMs(event);
-    if (deadlineMs !== null && deadlineMs > nowMs) wakeUpMs = Math.min(wakeUpMs, deadlineMs);
-  }
-  return wakeUpMs === Infinity ? null : wakeUpMs;
-}
 
 /** The app's one set of rules. The engine, the forecast and the explanations all call it. */
 export function evaluateAutomation(input: EvaluationInput): Evaluation {

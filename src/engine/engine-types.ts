@@ -14,7 +14,7 @@ export type EditResult =
   /** Nothing changed. `message` names the cause in the owner's words. */
   | { status: 'rejected'; message: string };
 
-export type ActivationOptions = {
+type ActivationOptions = {
   source: ManualSource;
   /** Makes the activation a timed one. */
   untilMs?: number;

@@ -13,7 +13,7 @@ import { triggerSchema } from '../triggers/trigger';
 export const MIN_PRIORITY = -5;
 export const MAX_PRIORITY = 5;
 
-export const eventStateSchema = z.enum(['stopped', 'waiting', 'delaying', 'running', 'paused']);
+const eventStateSchema = z.enum(['stopped', 'waiting', 'delaying', 'running', 'paused']);
 
 export const eventOptionsSchema = z.object({
   id: idSchema,

@@ -24,7 +24,6 @@ export const layerSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Layer = z.infer<typeof layerSchema>;
-export type EventLayer = Extract<Layer, { kind: 'event' }>;
 export type TimedLayer = Extract<Layer, { kind: 'timed' }>;
 
 export function createBaseLayer(profileId: string | null): Layer {

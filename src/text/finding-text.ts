@@ -1,3 +1,5 @@
+import upperFirst from 'lodash/upperFirst';
+
 import type { EventProblem, Finding, ProfileProblem } from '@/domain/setup-check/finding';
 import type { TriggerType } from '@/domain/triggers/trigger';
 import type { PermissionId } from '@/ports/permissions';
@@ -74,12 +76,11 @@ export function formatProfileProblem(problem: ProfileProblem, profileName: strin
   };
 }
 
-/** Without `dependantNames`, all events need the permission. */
-export function formatMissingPermission(id: PermissionId, dependantNames: string[]): FindingText {
+export function formatMissingPermission(id: PermissionId, userNames: string[]): FindingText {
   const { accessName, purpose } = PERMISSION_TEXTS[id];
-  const verb = dependantNames.length === 1 ? 'needs' : 'need';
+  const verb = userNames.length === 1 ? 'needs' : 'need';
   return {
-    title: `${formatNames(dependantNames) || 'Events'} ${verb} ${accessName}`,
+    title: `${upperFirst(formatNames(userNames))} ${verb} ${accessName}`,
     message: purpose,
   };
 }

@@ -1,3 +1,5 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
 import type { Activation, Notice } from '@/domain/activation-log';
 import type { SkippedSetting } from '@/domain/settings/skipped-setting';
 import type { Locale } from '@/ports/locale';
@@ -5,7 +7,7 @@ import type { Locale } from '@/ports/locale';
 import { formatChoiceOrigin } from './cause-text';
 import { formatSettingSummary, SKIP_REASON_LABELS } from './setting-text';
 import { NO_ACTIVE_PROFILE } from './status-text';
-import { formatMoment, formatTime } from './time-text';
+import { formatMoment, formatTime, WEEKDAY_NAMES } from './time-text';
 
 /** In the past tense: "Office hours started". */
 export function formatActivationCause(activation: Activation): string {
@@ -63,10 +65,12 @@ export function formatNotice(notice: Notice, locale: Locale): { title: string; m
         'It kept restarting itself, because its profile switches a radio that its trigger watches.',
     };
   }
-  const dueMoment = formatMoment(Date.parse(notice.dueAt), atMs, locale).replace(
-    'yesterday',
-    'the day before',
-  );
+  const dueMs = Date.parse(notice.dueAt);
+  // "Yesterday" would be ambiguous under the heading of an earlier day.
+  const dueMoment =
+    differenceInCalendarDays(atMs, dueMs) === 1
+      ? `on ${WEEKDAY_NAMES[new Date(dueMs).getDay()]} at ${formatTime(dueMs, locale)}`
+      : formatMoment(dueMs, atMs, locale);
   return {
     title: `A change due ${dueMoment} was late`,
     message: `Attune could not run until ${time}. Either the phone was off, or Android held Attune back to save battery.`,

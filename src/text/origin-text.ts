@@ -37,7 +37,7 @@ export function formatSettingNote({
   deviceValue,
 }: ExplainedSetting): string | undefined {
   if (deviceValue !== undefined) {
-    return `Since changed to ${formatSettingValue({ key, value: deviceValue })}`;
+    return `The phone now has ${formatSettingValue({ key, value: deviceValue })}`;
   }
   if (outrankedClaims.length === 0) return undefined;
   return `Outranks ${formatNames(outrankedClaims.map(formatClaim), 'and', MAX_OUTRANKED_COUNT)}`;

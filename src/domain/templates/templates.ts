@@ -37,10 +37,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
     icon: 'briefcase',
     color: BLUE,
     priority: 0,
-    variants: [
-      createVariant('time', {}, { ringerMode: 'vibrate' }),
-      createVariant('wifi', {}, { ringerMode: 'vibrate' }),
-    ],
+    variants: [createVariant('time', {}, { ringerMode: 'vibrate' })],
   },
   car: {
     icon: 'car',
@@ -84,7 +81,12 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   },
 };
 
-export type TemplateIds = { profileId: string; eventId: string; triggerId: string };
+/** An empty list would match any Bluetooth device, and turn the volume up in headphones too. */
+export function isCarUnchosen({ trigger }: TemplateVariant): boolean {
+  return trigger.type === 'bluetooth' && trigger.params.addresses.length === 0;
+}
+
+type TemplateIds = { profileId: string; eventId: string; triggerId: string };
 export type TemplateNames = { profileName: string; eventName: string };
 
 /** `name`, or `name` with the lowest free number when one of `items` already has it. */

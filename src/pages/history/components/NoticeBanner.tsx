@@ -17,11 +17,20 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
   const stoppedEventId = useEngineState(({ data }) =>
     notice.type === 'loopStopped' ? indexById(data.events).get(notice.eventId)?.id : undefined,
   );
+  const isBatteryRestricted = useEngineState(
+    ({ capabilities }) => capabilities?.permissions.batteryExemption === 'denied',
+  );
+
+  function openBatterySetting(): void {
+    // Android shows no prompt for an exemption that it has granted; Settings shows its state.
+    if (isBatteryRestricted) void grantPermissions(['batteryExemption']);
+    else router.push('/settings');
+  }
 
   const actions = [
     notice.type === 'lateWakeUp' && {
       label: 'Battery setting',
-      onPress: () => void grantPermissions(['batteryExemption']),
+      onPress: openBatterySetting,
     },
     stoppedEventId !== undefined && {
       label: 'Open event',

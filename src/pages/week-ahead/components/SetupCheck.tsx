@@ -6,18 +6,16 @@ import { CardList } from '@/components/CardList';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
-import type { AppData } from '@/domain/app-data';
 import type { Finding } from '@/domain/setup-check/finding';
 import { listFindings } from '@/domain/setup-check/setup-check';
-import { useAccess } from '@/hooks/useAccess';
 import { useCheckContext } from '@/hooks/useCheckContext';
-import { useEngineState } from '@/hooks/useEngineState';
 import { usePagedItems } from '@/hooks/usePagedItems';
+import { isNeededNow, type PermissionNeed } from '@/pages/common/permission-needs';
 import { useGrantPermissions } from '@/pages/common/useGrantPermissions';
+import { usePermissionNeeds } from '@/pages/common/usePermissionNeeds';
 import { formatFinding, formatMissingPermission } from '@/text/finding-text';
 import { PERMISSION_TEXTS } from '@/text/permission-text';
 
-import { listMissingPermissions } from '../business/missing-permissions';
 import { ShowMoreButton } from './ShowMoreButton';
 
 const PAGE_SIZE = 10;
@@ -26,21 +24,28 @@ function openForm({ subject, id }: Finding): void {
   router.push({ pathname: subject === 'event' ? '/event/[id]' : '/profile/[id]', params: { id } });
 }
 
-export function SetupCheck({ data }: { data: AppData }): ReactElement {
-  const access = useAccess();
+/** Shizuku is optional, and background location is requested together with location. */
+function listMissingPermissions(needs: PermissionNeed[]): PermissionNeed[] {
+  const missingNeeds = needs.filter(isNeededNow);
+  const lacksLocation = missingNeeds.some(({ id }) => id === 'location');
+  return missingNeeds.filter(
+    ({ id }) => id !== 'shizuku' && !(id === 'backgroundLocation' && lacksLocation),
+  );
+}
+
+export function SetupCheck(): ReactElement {
   const grantPermissions = useGrantPermissions();
-  const statuses = useEngineState(({ capabilities }) => capabilities?.permissions);
-  const missingPermissions = statuses ? listMissingPermissions(data, access, statuses) : [];
+  const missingPermissions = listMissingPermissions(usePermissionNeeds() ?? []);
   const findings = listFindings(useCheckContext());
   const { visibleItems, hiddenCount, showNextPage } = usePagedItems(findings, PAGE_SIZE);
 
   return (
     <>
       <SectionLabel>Setup check</SectionLabel>
-      {missingPermissions.map(({ id, dependantNames }) => (
+      {missingPermissions.map(({ id, userNames }) => (
         <Banner
           key={id}
-          {...formatMissingPermission(id, dependantNames)}
+          {...formatMissingPermission(id, userNames)}
           actions={[
             {
               label: 'Grant',

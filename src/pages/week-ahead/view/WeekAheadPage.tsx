@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { useApp } from '@/hooks/useApp';
 import { useForecast } from '@/hooks/useForecast';
-import { reportEditResult } from '@/pages/common/reportEditResult';
+import { EventsOffBanner } from '@/pages/editor/components/EventsOffBanner';
 import { TemplateList } from '@/pages/common/TemplateList';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
 
@@ -16,7 +14,6 @@ import { SetupCheck } from '../components/SetupCheck';
 import { WeekForecast } from '../components/WeekForecast';
 
 export function WeekAheadPage(): ReactElement {
-  const { engine } = useApp();
   const closeScreen = useCloseScreen();
   const forecast = useForecast('week');
 
@@ -37,25 +34,17 @@ export function WeekAheadPage(): ReactElement {
             }}
           />
           <TemplateList />
-          {data.profiles.length > 0 && <SetupCheck data={data} />}
+          {data.profiles.length > 0 && <SetupCheck />}
         </>
       );
     }
 
-    const enableEvents = (): void => void engine.setEventsEnabled(true).then(reportEditResult);
     return (
       <>
-        {!data.appSettings.eventsEnabled && (
-          <Banner
-            tone="info"
-            title="Events are off"
-            message="No event will switch the profile this week."
-            actions={[{ label: 'Turn on', onPress: enableEvents }]}
-          />
-        )}
+        {!data.appSettings.eventsEnabled && <EventsOffBanner />}
         <WeekForecast forecast={forecast} />
         <ConditionalEvents forecast={forecast} />
-        <SetupCheck data={data} />
+        <SetupCheck />
       </>
     );
   }

@@ -1,0 +1,1 @@
+export { TemplatePage } from './view/TemplatePage';

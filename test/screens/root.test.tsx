@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { advanceTimers, renderApp } from '../support/render-app';
 
@@ -28,4 +29,18 @@ test('a screen that throws can be tried again', async () => {
   await advanceTimers();
   expect(screen.getByText('Profiles', { includeHiddenElements: true })).toBeTruthy();
   consoleError.mockRestore();
+});
+
+test('a closing Activator needs no timer once another app covers it', async () => {
+  const { phone } = await renderApp({
+    seed: { profiles: [{ id: 'Car' }] },
+    state: { launchOrigin: 'widget' },
+  });
+  const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  fireEvent.press(screen.getByText('Car'));
+  await advanceTimers(0);
+  expect(phone.getState().isWindowInFront).toBe(true);
+
+  act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  expect(phone.getState().isWindowInFront).toBe(false);
 });

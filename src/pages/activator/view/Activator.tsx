@@ -10,23 +10,19 @@ import { useEngineState } from '@/hooks/useEngineState';
 import { useActiveReason } from '@/pages/common/useActiveReason';
 import { useProfileActivation } from '@/pages/common/useProfileActivation';
 
+import { type ExitHandlers, useActivatorExit } from '../business/useActivatorExit';
 import { ActivatorEmptyState } from '../components/ActivatorEmptyState';
 import { ProfileGridSheet } from '../components/ProfileGridSheet';
 import { TimeLimitControl } from '../components/TimeLimitControl';
 
-/** One of the two is called, once, after the sheet's closing animation. */
-type ActivatorProps = { onDismiss: () => void; onOpenEditor: () => void };
-
-export function Activator({ onDismiss, onOpenEditor }: ActivatorProps): ReactElement {
+export function Activator(exitHandlers: ExitHandlers): ReactElement {
   const { engine, services } = useApp();
-  const [exit, setExit] = useState<'dismiss' | 'editor' | null>(null);
+  const { isOpen, dismiss, openEditor, finishExit } = useActivatorExit(exitHandlers);
   const [limit, setLimit] = useState<TimeLimit>({ type: 'none' });
   const allProfiles = useEngineState(({ data }) => data.profiles);
   const isResumable = useEngineState(({ data }) => canResumeEvents(data));
   const reason = useActiveReason();
 
-  const dismiss = (): void => setExit('dismiss');
-  const openEditor = (): void => setExit('editor');
   const { activateProfile, overrideDialog } = useProfileActivation(dismiss);
   const profiles = filterProfiles(allProfiles, 'activator');
   const hasTiles = profiles.length > 0;
@@ -53,9 +49,9 @@ export function Activator({ onDismiss, onOpenEditor }: ActivatorProps): ReactEle
   return (
     <>
       <ProfileGridSheet
-        isOpen={exit === null}
+        isOpen={isOpen}
         onClose={dismiss}
-        onClosed={exit === 'editor' ? onOpenEditor : onDismiss}
+        onClosed={finishExit}
         title="Switch profile"
         subtitle={limit.type === 'none' ? reason : 'Now pick the profile to use for that time'}
         headerAction={

@@ -16,7 +16,7 @@ const CONTENTS = {
   events: {
     icon: 'flash-outline',
     pickTitle: 'Pick an event',
-    pickDescription: 'Choose one from the list to see when it starts and what it does.',
+    pickDescription: 'Choose one from the list to see and change its triggers.',
     createTitle: 'Your event opens here',
     createDescription: 'Create one, or pick a template, to get started.',
   },

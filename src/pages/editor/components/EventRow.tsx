@@ -54,8 +54,10 @@ export function EventRow({
   );
   const footer = (
     <View style={styles.footer}>
-      <EventStateBadge event={event} />
-      {warning !== null && <WarningBadge label={warning} />}
+      <View style={styles.status}>
+        <EventStateBadge event={event} />
+        {warning !== null && <WarningBadge label={warning} />}
+      </View>
       <TriggerChips triggers={triggers} textContext={textContext} />
     </View>
   );
@@ -77,5 +79,6 @@ export function EventRow({
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.xs },
+  status: { flexDirection: 'row', flexGrow: 1, gap: spacing.xs },
 });

@@ -6,6 +6,9 @@ import { type Palette, radii, sizes, spacing, useThemedStyles } from '@/theme';
 
 import { DragHandle } from './DragHandle';
 
+/** The part of the drag handle's touch target that lies over the card's content. */
+const HANDLE_OVERLAP = sizes.touchTarget - spacing.lg;
+
 export type RowPosition = {
   index: number;
   rowCount: number;
@@ -41,7 +44,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const { id, isSelected, position, onOpen, onOpenMenu, testID, control, footer, children } = props;
   const styles = useThemedStyles(createStyles);
   const moveActions = position ? listMoveActions(position) : [];
-  const controlsWidth = [control, position].filter(Boolean).length * sizes.touchTarget;
+  const controlsWidth = (control ? sizes.touchTarget : 0) + (position ? HANDLE_OVERLAP : 0);
 
   function runAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     const moveAction = moveActions.find(({ name }) => name === actionName);
@@ -63,7 +66,13 @@ export function ItemCard(props: ItemCardProps): ReactElement {
         {footer}
       </Touchable>
       {isSelected && <View testID="selection-outline" style={styles.outline} />}
-      <View style={[styles.controls, !position && styles.controlsInset]}>
+      <View
+        style={[
+          styles.controls,
+          !position && styles.controlsInset,
+          !footer && styles.controlsCentered,
+        ]}
+      >
         {control}
         {position && <DragHandle />}
       </View>
@@ -91,5 +100,6 @@ const createStyles = (colors: Palette) =>
       pointerEvents: 'none',
     },
     controls: { position: 'absolute', top: spacing.md, right: 0, flexDirection: 'row' },
+    controlsCentered: { bottom: spacing.md, alignItems: 'center' },
     controlsInset: { right: spacing.row },
   });

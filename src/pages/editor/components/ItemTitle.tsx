@@ -16,7 +16,7 @@ export function ItemTitle({
       <AppText testID="row-name" variant="rowTitle" numberOfLines={2}>
         {name}
       </AppText>
-      <AppText variant="secondary" tone={summaryTone} numberOfLines={1}>
+      <AppText variant="secondary" tone={summaryTone} numberOfLines={2}>
         {summary}
       </AppText>
     </View>

@@ -48,11 +48,5 @@ export function ProfileRow({ apps, ...rowProps }: ProfileRowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-    maxWidth: '40%',
-  },
+  badges: { alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import type { Trigger } from '@/domain/triggers/trigger';
@@ -9,7 +8,6 @@ import {
   TRIGGER_TYPE_TEXTS,
   type TriggerTextContext,
 } from '@/text/trigger-text';
-import { spacing } from '@/theme';
 
 import { isBlocked } from '../business/access-warning';
 
@@ -21,8 +19,8 @@ export function TriggerChips({ triggers, textContext }: TriggerChipsProps): Reac
   const { getTriggerAccess } = useAccess();
   const hiddenCount = triggers.length - MAX_CHIP_COUNT;
   return (
-    <View style={styles.chips}>
-      {triggers.length === 0 && <Badge label="No triggers on" tone="warning" />}
+    <>
+      {triggers.length === 0 && <Badge label="No enabled trigger" tone="warning" />}
       {triggers.slice(0, MAX_CHIP_COUNT).map((trigger) => (
         <Badge
           key={trigger.id}
@@ -32,17 +30,6 @@ export function TriggerChips({ triggers, textContext }: TriggerChipsProps): Reac
         />
       ))}
       {hiddenCount > 0 && <Badge label={`${hiddenCount} more`} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexGrow: 1,
-    flexBasis: '45%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-  },
-});

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
+import { UiProviders } from '@/components/UiProviders';
 import { App } from '@/root';
 
 import { createBrowserPhone, PHONE_READY_EVENT } from './browser-phone/browser-phone';
@@ -25,7 +26,9 @@ async function startApp(): Promise<void> {
 function startSimulator(): void {
   registerRootComponent(() => (
     <SystemThemeProvider>
-      <SimulatorPage />
+      <UiProviders>
+        <SimulatorPage />
+      </UiProviders>
     </SystemThemeProvider>
   ));
 }

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Frame, Locator, Page } from '@playwright/test';
 
 import { SIMULATOR_PATH } from '../../dev/simulator/simulator-path';
 import type { AppDriver, OpenOptions } from './app-driver';
@@ -7,11 +7,11 @@ export function openSimulator(app: AppDriver, options: OpenOptions = {}): Promis
   return app.open({ ...options, route: SIMULATOR_PATH, viewport: 'desktop' });
 }
 
-export function pressButton(scope: Page | Locator, name: string): Promise<void> {
+export function pressButton(scope: Page | Frame | Locator, name: string): Promise<void> {
   return scope.getByRole('button', { name, exact: true }).click();
 }
 
-export function chooseRadio(scope: Page | Locator, name: string): Promise<void> {
+export function chooseRadio(scope: Page | Frame | Locator, name: string): Promise<void> {
   return scope.getByRole('radio', { name, exact: true }).click();
 }
 

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Chip } from '@/components/Chip';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { createBackup } from '@/domain/backup/backup';
+import { reportEditResult } from '@/pages/common/reportEditResult';
 
 import { createSeedData } from '../../fakes/seed-data';
 import { SAMPLE_SEED } from '../../sample-data';
@@ -15,7 +16,9 @@ export function AppControls({ onRestart }: { onRestart: () => void }): ReactElem
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
   function addSampleData(): void {
-    void phone.engine.importBackup(createBackup(createSeedData(SAMPLE_SEED)), 'merge');
+    void phone.engine
+      .importBackup(createBackup(createSeedData(SAMPLE_SEED)), 'merge')
+      .then(reportEditResult);
   }
 
   function restartApp(): void {

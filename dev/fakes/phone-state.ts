@@ -8,7 +8,7 @@ import type { StatusNotification, UserActionNotification } from '@/ports/notific
 import type { PermissionId, ShizukuState } from '@/ports/permissions';
 import type { Unsubscribe } from '@/ports/unsubscribe';
 
-export type Readings = { [Type in SourceType]?: Reading<Type> | null };
+type Readings = { [Type in SourceType]?: Reading<Type> | null };
 
 /** Everything about the fake phone that outlives the app's process. It is plain JSON. */
 export type PhoneState = {

@@ -98,8 +98,8 @@ export class AppDriver {
   /** A null `reading` is "no answer". */
   setReading<Type extends SourceType>(type: Type, reading: Reading<Type> | null): Promise<void> {
     return this.getFrame().evaluate(({ type, reading }) => window.phone.setReading(type, reading), {
-      type: type as SourceType,
-      reading: reading as Reading<SourceType> | null,
+      type,
+      reading,
     });
   }
 
@@ -119,8 +119,8 @@ export class AppDriver {
     return this.getFrame().evaluate(
       ({ kind, answer }) => window.phone.dialogs.queueAnswer(kind, answer),
       {
-        kind: kind as DialogKind,
-        answer: answer as DialogAnswers[DialogKind],
+        kind,
+        answer,
       },
     );
   }

@@ -9,7 +9,7 @@ import { type Seed, storeSeed } from '../../dev/fakes/seed-data';
 import { createSamplePhoneState } from '../../dev/sample-phone';
 
 /** A Monday. */
-export const DEFAULT_START_TIME = '2027-01-11T10:24';
+const DEFAULT_START_TIME = '2027-01-11T10:24';
 
 export type InitialStorage = {
   seed?: Seed;

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { CardList } from '@/components/CardList';
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { TextField } from '@/components/TextField';
@@ -96,12 +97,14 @@ function NotificationControl({
   const { notifications } = reading;
   return (
     <>
-      <SelectRow
-        label="Posted by"
-        options={listCatalogOptions(SAMPLE_CATALOGS.apps)}
-        value={appId}
-        onChange={setAppId}
-      />
+      <CardList>
+        <SelectRow
+          label="Posted by"
+          options={listCatalogOptions(SAMPLE_CATALOGS.apps)}
+          value={appId}
+          onChange={setAppId}
+        />
+      </CardList>
       <TextField label="Notification text" value={text} onChangeText={setText} />
       <WrapRow>
         <Chip

@@ -1,5 +1,10 @@
 import { SAMPLE_SEED } from '../../dev/sample-data';
-import { FLAWED_SEED, FULL_WEEK_SEED } from '../support/explain-seeds';
+import {
+  FLAWED_SEED,
+  FULL_WEEK_SEED,
+  LOOPING_SEED,
+  startRepeatedly,
+} from '../support/explain-seeds';
 import type { Scene } from '../support/scenes';
 
 /** Starts on Sunday evening, so that Monday has a history by `time`. */
@@ -44,6 +49,12 @@ const historyScenes: Scene[] = [
     seed: SAMPLE_SEED,
     state: RESTRICTED_PHONE,
     runSteps: ({ app }) => app.restart({ route: '/history', time: '2027-01-11T14:40' }),
+  },
+  {
+    name: 'history-loop',
+    route: '/history',
+    seed: LOOPING_SEED,
+    runSteps: ({ app }) => startRepeatedly(app),
   },
   { name: 'history-empty', route: '/history' },
 ];

@@ -1,5 +1,8 @@
+import { MAX_STARTS_PER_MINUTE } from '@/domain/events/loop-guard';
+
 import type { EventSeed, Seed } from '../../dev/fakes/seed-data';
 import { SAMPLE_EVENTS, SAMPLE_PROFILES } from '../../dev/sample-data';
+import type { AppDriver } from './app-driver';
 
 /** The sample setup with every event enabled, so that each day has several profiles. */
 export const FULL_WEEK_SEED: Seed = {
@@ -52,3 +55,11 @@ export const LOOPING_SEED: Seed = {
     },
   ],
 };
+
+/** Switches Wi-Fi off and on as the event of `LOOPING_SEED` and its undo do on a phone. */
+export async function startRepeatedly(app: AppDriver): Promise<void> {
+  for (let startCount = 0; startCount < MAX_STARTS_PER_MINUTE; startCount += 1) {
+    await app.setReading('radio', { wifi: false });
+    await app.setReading('radio', { wifi: true });
+  }
+}

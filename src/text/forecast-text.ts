@@ -27,7 +27,7 @@ function formatSpanCause(span: ProfileSpan, nowMs: number): string | undefined {
   return `${activation.eventName} ${activation.cause === 'eventStarted' ? 'starts' : 'ends'}`;
 }
 
-/** The cause and the condition: "Meetings ends · If connected to Office". */
+/** The cause, and on a second line the condition. */
 export function formatSpanReason(
   span: ProfileSpan,
   day: Interval,
@@ -39,7 +39,7 @@ export function formatSpanReason(
     isCarriedOver ? 'From the day before' : formatSpanCause(span, nowMs),
     span.condition && formatCondition(span.condition, context),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\n');
 }
 
 /** The part of `span` within `day`: "09:00 to 17:00", "until 07:00", "from 22:30" or "all day". */

@@ -20,6 +20,8 @@ export function formatOrigin(origin: SettingOrigin): { title: string; subtitle: 
       return { title, subtitle: 'Your choice, on a timer' };
     case 'manual':
       return { title, subtitle: 'Your choice' };
+    case 'leftover':
+      return { title, subtitle: 'Was on earlier, and no profile changed this since' };
     case 'applied':
       return { title, subtitle: 'Stays until something changes it' };
   }

@@ -43,7 +43,7 @@ export const sizes = {
   icon: { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 },
   tile: { xs: 24, sm: 40, md: 46, lg: 56, xl: 76 },
   toggle: { width: 46, height: 28, thumb: 20 },
-  dayBar: { heroHeight: 16, labelWidth: 58, minSpanWidth: 6 },
+  dayBar: { heroHeight: 16, labelWidth: 60, minSpanWidth: 6 },
   timeColumn: { hours24: 40, hours12: 64 },
   sheetHandle: { width: 40, height: 4 },
 } as const;

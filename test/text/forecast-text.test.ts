@@ -50,9 +50,9 @@ test('each span of a day has a range and a reason', () => {
     ]),
   ).toEqual([
     ['until 09:00', 'From the day before'],
-    ['09:00 to 14:00', 'Office hours starts · If connected to Office'],
+    ['09:00 to 14:00', 'Office hours starts\nIf connected to Office'],
     ['14:00 to 15:00', 'Meetings outranks Office hours'],
-    ['15:00 to 17:00', 'Meetings ends · If connected to Office'],
+    ['15:00 to 17:00', 'Meetings ends\nIf connected to Office'],
     ['from 17:00', 'Office hours ends'],
   ]);
 });

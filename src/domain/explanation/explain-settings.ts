@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { AppData } from '../app-data';
 import { groupByKey } from '../collections';
 import type { SettingValue, SettingValues, SettingWrite } from '../settings/setting-values';
+import { listLeftoverClaims } from './leftover-claims';
 import { listSettingClaims, type SettingClaim, type SettingOrigin } from './setting-claims';
 
 /** A device has as few as five volume steps, so a level reads back rounded. */
@@ -36,15 +37,23 @@ function findDifferingValue(
   return deviceValue;
 }
 
+/** The layers' claims, then the leftovers for other settings that the device confirms. */
+function listClaims(data: AppData, deviceValues: SettingValues): SettingClaim[] {
+  const layerClaims = listSettingClaims(data);
+  const claimedKeys = new Set(layerClaims.map(({ key }) => key));
+  const leftoverClaims = listLeftoverClaims(data).filter(
+    ({ key, value }) => !claimedKeys.has(key) && deviceValues[key] === value,
+  );
+  return [...layerClaims, ...leftoverClaims];
+}
+
 /** The settings in force by their origin, highest first. Skipped settings are left out. */
 export function explainSettings(data: AppData, deviceValues: SettingValues): SettingGroup[] {
   const skippedKeys = new Set(data.runtime.skippedSettings.map(({ key }) => key));
+  const claims = listClaims(data, deviceValues);
   const groups = new Map<string, SettingGroup>();
 
-  for (const [claim, ...lowerClaims] of groupByKey(
-    listSettingClaims(data),
-    ({ key }) => key,
-  ).values()) {
+  for (const [claim, ...lowerClaims] of groupByKey(claims, ({ key }) => key).values()) {
     if (!claim || skippedKeys.has(claim.key)) continue;
     const { origin, ...write } = claim;
     const id = getOriginId(origin);

@@ -9,7 +9,7 @@ import { listWrites, type SettingWrite } from '../settings/setting-values';
 
 /** Where a value comes from. Without `profile`, the stored data no longer tells which one set it. */
 export type SettingOrigin = { profile?: Profile } & (
-  { kind: 'event'; event: AutomationEvent } | { kind: 'timed' | 'manual' | 'applied' }
+  { kind: 'event'; event: AutomationEvent } | { kind: 'timed' | 'manual' | 'applied' | 'leftover' }
 );
 
 /** A value that one layer asks for. */

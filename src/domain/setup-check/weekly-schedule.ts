@@ -23,7 +23,7 @@ function createSchedule(timeTriggers: readonly Trigger[], matchMode: MatchMode):
   while (startMs < WEEK_MS) {
     const atMs = weekStartMs + startMs;
     const results = timeTriggers.map((trigger) => matchTrigger(trigger, undefined, {}, atMs));
-    const boundariesMs = results.map(({ boundaryMs }) => (boundaryMs ?? Infinity) - weekStartMs);
+    const boundariesMs = results.map(({ boundaryMs }) => boundaryMs - weekStartMs);
     const endMs = Math.min(WEEK_MS, ...boundariesMs);
     const matches = results.map(({ match }) => match);
     if (combineMatches(matches, matchMode) === 'matched') {

@@ -19,6 +19,8 @@ import { type Palette, radii, spacing, useThemedStyles } from '@/theme';
 import { ProfileTile } from './ProfileTile';
 import { TodayOutlook } from './TodayOutlook';
 
+const MAX_TITLE_LENGTH = 10;
+
 /** `opensWhy` is false on the Why screen itself. */
 export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -30,6 +32,7 @@ export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): 
   const cause = useEngineState(({ data }) =>
     formatActiveCause(getActiveCause(data), todayMs, locale),
   );
+  const name = profile?.name ?? NO_ACTIVE_PROFILE;
 
   return (
     <View
@@ -54,8 +57,12 @@ export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): 
                 Active now
               </AppText>
             )}
-            <AppText variant={profile ? 'title' : 'heading'} tone="onHero" numberOfLines={2}>
-              {profile?.name ?? NO_ACTIVE_PROFILE}
+            <AppText
+              variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+              tone="onHero"
+              numberOfLines={2}
+            >
+              {name}
             </AppText>
           </View>
         </View>
@@ -84,19 +91,23 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     card: { gap: spacing.gap, padding: spacing.lg },
     surface: { borderRadius: radii.hero, backgroundColor: colors.hero },
+    // "Switch" wraps below a name that would otherwise break inside a word.
     header: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
       alignItems: 'center',
       gap: spacing.sm,
       pointerEvents: 'box-none',
     },
     identity: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
       pointerEvents: 'none',
     },
     cause: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'none' },
-    text: { flex: 1 },
+    text: { flexGrow: 1, flexShrink: 1 },
   });

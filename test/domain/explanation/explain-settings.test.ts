@@ -20,6 +20,7 @@ import {
   createWindow,
   getData,
   getDeviceValues,
+  getTimeMs,
   startPhone,
 } from '../../support/phone';
 
@@ -64,6 +65,30 @@ test('a merged layer does not credit an earlier choice to the last profile', asy
   await chooseProfile(phone, 'saver');
   await chooseProfile(phone, 'meeting');
   expect(explainSetting(phone, 'brightness')?.title).toBe('An earlier profile');
+});
+
+test('a value that an earlier choice left on the device names that profile', async () => {
+  const phone = await startPhone();
+  await chooseProfile(phone, 'night');
+  await chooseProfile(phone, 'saver');
+  expect(explainSetting(phone, 'ringerMode')?.title).toBe('night');
+});
+
+test('a leftover value that was changed by hand is not listed', async () => {
+  const phone = await startPhone();
+  await chooseProfile(phone, 'night');
+  await chooseProfile(phone, 'saver');
+  await changeByHand(phone, { ringerMode: 'ring' });
+  expect(explainSetting(phone, 'ringerMode')).toBeUndefined();
+});
+
+test('an undone event is not credited with a value that the device had before', async () => {
+  const phone = await startPhone({
+    events: [{ ...createRunningEvent('Battery', 'saver'), undoPrevious: true }],
+    state: { deviceValues: { brightness: 15 } },
+  });
+  await phone.advanceClock(getTimeMs('18:00'));
+  expect(explainSetting(phone, 'brightness')).toBeUndefined();
 });
 
 test('a paused event is named as paused', async () => {

@@ -64,7 +64,7 @@ export function HistoryPage(): ReactElement {
           <EmptyState
             icon="time"
             title="Nothing has happened yet"
-            description="Each time you or an event switch a profile, it shows here with the reason."
+            description="Every switch of profile, by you or by an event, shows here with its reason."
           />
         }
       />

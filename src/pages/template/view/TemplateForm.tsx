@@ -56,7 +56,7 @@ export function TemplateForm({ templateId }: { templateId: TemplateId }): ReactE
       <SectionLabel>Then</SectionLabel>
       <TemplateOutcome templateId={templateId} settings={variant.settings} />
       <AppText variant="secondary" tone="secondary" style={styles.note}>
-        This adds one profile and one event. You can change both later.
+        Adds a profile and an event that you can edit later.
       </AppText>
       {dialogs.guard}
       {dialogs.permission}

@@ -43,7 +43,7 @@ export function createSpanView(
     title,
     period,
     reason,
-    accessibilityLabel: [title, period, reason].filter(Boolean).join(', '),
+    accessibilityLabel: [title, period, ...reason.split('\n')].filter(Boolean).join(', '),
     eventId: leadingEvent?.id ?? activation?.eventId ?? undefined,
   };
 }

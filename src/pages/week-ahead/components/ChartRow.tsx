@@ -43,7 +43,7 @@ export function ChartRow(props: ChartRowProps): ReactElement {
   }
 
   return (
-    <View style={[styles.row, isSelected && { backgroundColor: colors.tint.accent }]}>
+    <View style={styles.row}>
       <Touchable
         role="radio"
         aria-label={dayName}
@@ -51,12 +51,14 @@ export function ChartRow(props: ChartRowProps): ReactElement {
         onPress={onSelect}
         style={[styles.label, { width: labelWidth }]}
       >
-        <AppText
-          variant={isSelected ? 'bodyStrong' : 'body'}
-          tone={isSelected ? 'primary' : 'secondary'}
-        >
-          {isToday ? dayName : formatShortWeekday(new Date(day.startMs).getDay())}
-        </AppText>
+        <View style={[styles.pill, isSelected && { backgroundColor: colors.accent }]}>
+          <AppText
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            tone={isSelected ? 'onAccent' : 'secondary'}
+          >
+            {isToday ? dayName : formatShortWeekday(new Date(day.startMs).getDay())}
+          </AppText>
+        </View>
       </Touchable>
       <View style={styles.bar}>
         <DayBar
@@ -71,7 +73,8 @@ export function ChartRow(props: ChartRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: spacing.sm, borderRadius: radii.md },
-  label: { justifyContent: 'center', paddingLeft: spacing.sm },
+  row: { flexDirection: 'row', paddingRight: spacing.sm },
+  label: { justifyContent: 'center', paddingRight: spacing.xs },
+  pill: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radii.pill },
   bar: { flex: 1 },
 });

@@ -7,8 +7,8 @@ import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import type { SpanView } from '../business/span-view';
 
-/** Two hours leave room for the icon on a 320 dp screen. */
-const MIN_ICON_FRACTION = 2 / 24;
+/** Three hours leave room for the icon on a 320 dp screen. */
+const MIN_ICON_FRACTION = 3 / 24;
 
 type ChartSpanProps = {
   view: SpanView;

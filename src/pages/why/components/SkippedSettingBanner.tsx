@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -10,8 +9,13 @@ import { useGrantPermissions } from '@/pages/common/useGrantPermissions';
 import { formatMissingAccess } from '@/text/permission-text';
 import { formatSettingValue, getSettingLabel, SKIP_REASON_LABELS } from '@/text/setting-text';
 
+type SkippedSettingBannerProps = { skipped: SkippedSetting; onSetUpShizuku: () => void };
+
 /** A setting that the device did not take, with the ways to fix that. */
-export function SkippedSettingBanner({ skipped }: { skipped: SkippedSetting }): ReactElement {
+export function SkippedSettingBanner({
+  skipped,
+  onSetUpShizuku,
+}: SkippedSettingBannerProps): ReactElement {
   const { deviceSettings } = useApp().services;
   const grantPermissions = useGrantPermissions();
   const { key, value, reason } = skipped;
@@ -30,7 +34,7 @@ export function SkippedSettingBanner({ skipped }: { skipped: SkippedSetting }): 
     !canGrant &&
       missingPermissions.includes('shizuku') && {
         label: 'Set up Shizuku',
-        onPress: () => router.push('/settings'),
+        onPress: onSetUpShizuku,
       },
     !canGrant && reason !== 'unsupported' && { label: 'Change it', onPress: openSystemPanel },
   ].filter((action) => action !== false);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { CardList } from '@/components/CardList';
 import { IconTile } from '@/components/IconTile';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useEngineState } from '@/hooks/useEngineState';
 import { ActiveProfileCard } from '@/pages/common/ActiveProfileCard';
+import { ShizukuSheet } from '@/pages/common/ShizukuSheet';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
 
 import { useSettingGroups } from '../business/useSettingGroups';
@@ -18,6 +19,7 @@ export function WhyPage(): ReactElement {
   const closeScreen = useCloseScreen();
   const groups = useSettingGroups();
   const skippedSettings = useEngineState(({ data }) => data.runtime.skippedSettings);
+  const [isShizukuOpen, setIsShizukuOpen] = useState(false);
 
   return (
     <Screen title="Why" subtitle="What set your phone this way" onBack={closeScreen}>
@@ -25,7 +27,11 @@ export function WhyPage(): ReactElement {
 
       {skippedSettings.length > 0 && <SectionLabel>Could not be applied</SectionLabel>}
       {skippedSettings.map((skipped) => (
-        <SkippedSettingBanner key={skipped.key} skipped={skipped} />
+        <SkippedSettingBanner
+          key={skipped.key}
+          skipped={skipped}
+          onSetUpShizuku={() => setIsShizukuOpen(true)}
+        />
       ))}
 
       {groups && <SectionLabel>Settings in force</SectionLabel>}
@@ -60,6 +66,7 @@ export function WhyPage(): ReactElement {
           />
         </CardList>
       )}
+      <ShizukuSheet isOpen={isShizukuOpen} onClose={() => setIsShizukuOpen(false)} />
     </Screen>
   );
 }

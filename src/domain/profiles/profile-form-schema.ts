@@ -6,7 +6,9 @@ import { findSourceChainProblem } from './source-chain';
 export function createProfileFormSchema(profiles: ProfileDraft[]): typeof profileDraftSchema {
   return profileDraftSchema.superRefine((draft, context) => {
     if (draft.sourceProfileId === null) return;
-    const message = findSourceChainProblem(upsertItem(profiles, draft));
+    // The message can quote the name, which may still be empty.
+    const namedDraft = { ...draft, name: draft.name || 'This profile' };
+    const message = findSourceChainProblem(upsertItem(profiles, namedDraft));
     if (message) context.addIssue({ code: 'custom', path: ['sourceProfileId'], message });
   });
 }

@@ -5,7 +5,8 @@ import uniq from 'lodash/uniq';
 import type { DeviceItem } from '@/domain/device-items';
 import type { Usage } from '@/domain/setup-usage';
 import type { AccessLookup } from '@/engine/access';
-import type { CatalogItem, DeviceCatalogs } from '@/ports/device-catalogs';
+import type { CatalogItem } from '@/ports/device-catalogs';
+import type { Services } from '@/ports/services';
 import { formatNames } from '@/text/list-text';
 import { getSettingLabel } from '@/text/setting-text';
 import { TRIGGER_TYPE_TEXTS } from '@/text/trigger-text';
@@ -28,24 +29,23 @@ function createCatalogCheck(listItems: () => Promise<CatalogItem[]>): ItemCheck 
   return async (id) => (await listOnce()).some((item) => item.id === id);
 }
 
-function createItemChecks(
-  catalogs: DeviceCatalogs,
+async function createItemChecks(
+  { catalogs, deviceSettings }: Services,
   { getTriggerAccess }: AccessLookup,
-): Record<DeviceItem['kind'], ItemCheck> {
-  // A catalog is empty without its permission, which does not show that an item is missing.
+): Promise<Record<DeviceItem['kind'], ItemCheck>> {
+  // A catalog is empty without its permission, and Android lists no devices while Bluetooth is off.
+  const isBluetoothOn = await deviceSettings.readValue('bluetooth').catch(() => undefined);
+  const canListDevices = getTriggerAccess('bluetooth').support === 'ok' && isBluetoothOn !== false;
+  const canListCalendars = getTriggerAccess('calendar').support === 'ok';
   const skipCheck: ItemCheck = () => Promise.resolve(true);
   return {
     app: createCatalogCheck(() => catalogs.listApps()),
     sound: memoize(async (uri: string) => (await catalogs.getSoundTitle(uri)) !== null),
     image: memoize((uri: string) => catalogs.hasImage(uri)),
-    calendar:
-      getTriggerAccess('calendar').support === 'ok'
-        ? createCatalogCheck(() => catalogs.listCalendars())
-        : skipCheck,
-    bluetoothDevice:
-      getTriggerAccess('bluetooth').support === 'ok'
-        ? createCatalogCheck(() => catalogs.listBluetoothDevices())
-        : skipCheck,
+    calendar: canListCalendars ? createCatalogCheck(() => catalogs.listCalendars()) : skipCheck,
+    bluetoothDevice: canListDevices
+      ? createCatalogCheck(() => catalogs.listBluetoothDevices())
+      : skipCheck,
   };
 }
 
@@ -65,9 +65,9 @@ function listUnsupportedProblems(usage: Usage, access: AccessLookup): string[] {
 export async function listAttentionItems(
   usages: readonly Usage[],
   access: AccessLookup,
-  catalogs: DeviceCatalogs,
+  services: Services,
 ): Promise<AttentionItem[]> {
-  const checks = createItemChecks(catalogs, access);
+  const checks = await createItemChecks(services, access);
 
   async function listMissingProblems({ kind, id }: DeviceItem): Promise<string[]> {
     const exists = await checks[kind](id).catch(() => false);

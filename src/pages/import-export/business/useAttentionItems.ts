@@ -9,7 +9,7 @@ import { type AttentionItem, listAttentionItems } from './attention-items';
 
 /** Undefined until the first check ends. It checks again after each edit and each grant. */
 export function useAttentionItems(): AttentionItem[] | undefined {
-  const { catalogs } = useApp().services;
+  const { services } = useApp();
   const access = useAccess();
   const profiles = useEngineState(({ data }) => data.profiles);
   const events = useEngineState(({ data }) => data.events);
@@ -18,13 +18,13 @@ export function useAttentionItems(): AttentionItem[] | undefined {
 
   useEffect(() => {
     let isCurrent = true;
-    void listAttentionItems(listUsages({ profiles, events, triggers }), access, catalogs).then(
+    void listAttentionItems(listUsages({ profiles, events, triggers }), access, services).then(
       (foundItems) => isCurrent && setItems(foundItems),
     );
     return () => {
       isCurrent = false;
     };
-  }, [profiles, events, triggers, access, catalogs]);
+  }, [profiles, events, triggers, access, services]);
 
   return items;
 }

@@ -1,31 +1,42 @@
 import type { ReactElement } from 'react';
 import { router } from 'expo-router';
 
-import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
-import { CardSection } from '@/components/CardSection';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { ProfileIcon } from '@/components/ProfileIcon';
 import { SectionLabel } from '@/components/SectionLabel';
+import { indexById } from '@/domain/collections';
+import { useEngineState } from '@/hooks/useEngineState';
+import { usePagedItems } from '@/hooks/usePagedItems';
 
 import type { AttentionItem } from '../business/attention-items';
 
-const MAX_ROW_COUNT = 30;
+const PAGE_SIZE = 20;
 
 function openItem({ kind, id }: AttentionItem): void {
   router.push({ pathname: kind === 'profile' ? '/profile/[id]' : '/event/[id]', params: { id } });
 }
 
 export function AttentionList({ items }: { items: readonly AttentionItem[] }): ReactElement {
-  const hiddenCount = items.length - MAX_ROW_COUNT;
+  const { visibleItems, hiddenCount, showNextPage } = usePagedItems(items, PAGE_SIZE);
+  const profiles = useEngineState(({ data }) => data.profiles);
+
+  function renderIcon({ kind, id }: AttentionItem): ReactElement {
+    const profile = kind === 'profile' ? indexById(profiles).get(id) : undefined;
+    if (!profile) return <IconTile icon="flash" />;
+    return <ProfileIcon icon={profile.icon} color={profile.color} size="sm" />;
+  }
+
   return (
     <>
       <SectionLabel>Needs attention on this phone</SectionLabel>
       <CardList>
-        {items.slice(0, MAX_ROW_COUNT).map((item) => (
+        {visibleItems.map((item) => (
           <ListRow
             key={`${item.kind} ${item.id}`}
-            leading={<IconTile icon={item.kind === 'profile' ? 'options' : 'flash'} />}
+            leading={renderIcon(item)}
             title={item.name}
             subtitle={item.problems.join('\n')}
             subtitleTone="warning"
@@ -34,11 +45,7 @@ export function AttentionList({ items }: { items: readonly AttentionItem[] }): R
             onPress={() => openItem(item)}
           />
         ))}
-        {hiddenCount > 0 && (
-          <CardSection>
-            <AppText tone="secondary">{`${hiddenCount} more will show as you fix these.`}</AppText>
-          </CardSection>
-        )}
+        {hiddenCount > 0 && <Button label="Show more" variant="text" onPress={showNextPage} />}
       </CardList>
     </>
   );

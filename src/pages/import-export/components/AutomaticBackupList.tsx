@@ -31,8 +31,8 @@ export function AutomaticBackupList({ onRestore }: { onRestore: RestoreHandler }
           <CardSection>
             {list.backups.length === 0 && <AppText variant="bodyStrong">No backups yet</AppText>}
             <AppText variant="secondary" tone="secondary">
-              Attune makes one before each import and on each day that you edit something. They go
-              when the app is removed, so export a file as well.
+              Attune makes one before each import and on each day that you edit something.
+              Uninstalling deletes them, so export a file as well.
             </AppText>
           </CardSection>
         </CardList>

@@ -33,6 +33,7 @@ export function ImportPreviewForm({ candidate, onImported }: ImportPreviewFormPr
   );
   const { profiles, events } = candidate.backup;
   const isRemoving = preview.profiles.removedCount + preview.events.removedCount > 0;
+  const isUpdating = preview.profiles.updatedCount + preview.events.updatedCount > 0;
 
   return (
     <>
@@ -48,9 +49,11 @@ export function ImportPreviewForm({ candidate, onImported }: ImportPreviewFormPr
         <ChangeCountsRow label="Profiles" counts={preview.profiles} />
         <ChangeCountsRow label="Events" counts={preview.events} />
       </CardList>
-      <AppText variant="secondary" tone="secondary">
-        What you have now is backed up first, so you can go back.
-      </AppText>
+      {(isRemoving || isUpdating) && (
+        <AppText variant="secondary" tone="secondary">
+          What you have now is backed up first, so you can go back.
+        </AppText>
+      )}
       {error !== undefined && <Banner tone="danger" message={error} />}
       <Button
         label={candidate.origin === 'automatic' ? 'Restore' : 'Import'}

@@ -33,7 +33,7 @@ export function ImportExportPage(): ReactElement {
       <ActionCard
         icon="download"
         title="Import"
-        description="You see what will change before anything does."
+        description="Preview a file, then merge or replace."
       >
         {readState?.status === 'failed' && (
           <Banner tone="danger" title={readState.title} message={readState.cause} />

@@ -27,6 +27,7 @@ export function SettingRow<Key extends SettingKey>({
       <ClearableRow
         {...row}
         isDisabled
+        value={value === undefined && !inherited ? '' : row.value}
         valueTone="secondary"
         description={SKIP_REASON_LABELS.unsupported}
         descriptionTone={value === undefined ? 'secondary' : 'warning'}

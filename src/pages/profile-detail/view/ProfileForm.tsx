@@ -7,6 +7,7 @@ import { useCloseScreen } from '@/pages/common/useCloseScreen';
 import { useIsWideLayout } from '@/theme';
 
 import { useProfileForm } from '../business/useProfileForm';
+import { DraftFindings } from '../components/DraftFindings';
 import { IdentityCard } from '../components/IdentityCard';
 import { SettingGroups } from '../components/SettingGroups';
 
@@ -31,6 +32,7 @@ export function ProfileForm({ initialDraft, isNew }: ProfileFormProps): ReactEle
         onOpenMenu={isNew ? undefined : () => setIsMenuOpen(true)}
       >
         <IdentityCard control={control} profileId={initialDraft.id} />
+        <DraftFindings control={control} />
         <SettingGroups control={control} />
       </FormScreen>
       {!isNew && (

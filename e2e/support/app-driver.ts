@@ -97,10 +97,11 @@ export class AppDriver {
 
   /** A null `reading` is "no answer". */
   setReading<Type extends SourceType>(type: Type, reading: Reading<Type> | null): Promise<void> {
-    return this.getFrame().evaluate(({ type, reading }) => window.phone.setReading(type, reading), {
-      type,
-      reading,
-    });
+    const argument: { type: SourceType; reading: Reading<SourceType> | null } = { type, reading };
+    return this.getFrame().evaluate(
+      ({ type, reading }) => window.phone.setReading(type, reading),
+      argument,
+    );
   }
 
   changeState(changes: Partial<PhoneState>): Promise<void> {
@@ -116,12 +117,10 @@ export class AppDriver {
 
   /** The next dialog of this kind returns `answer` without being shown. */
   queueAnswer<Kind extends DialogKind>(kind: Kind, answer: DialogAnswers[Kind]): Promise<void> {
+    const argument: { kind: DialogKind; answer: DialogAnswers[DialogKind] } = { kind, answer };
     return this.getFrame().evaluate(
       ({ kind, answer }) => window.phone.dialogs.queueAnswer(kind, answer),
-      {
-        kind,
-        answer,
-      },
+      argument,
     );
   }
 

@@ -21,7 +21,7 @@ async function renderForecast() {
   const wrapper = ({ children }: { children: ReactNode }) => (
     <AppContext value={phone}>{children}</AppContext>
   );
-  const { result } = await renderHook(() => useForecast('today'), { wrapper });
+  const { result } = renderHook(() => useForecast('today'), { wrapper });
   await waitFor(() => expect(result.current).toBeDefined());
   return { phone, result };
 }

@@ -10,7 +10,7 @@ import {
   type IsSupported,
   needsEveryTrigger,
 } from './start-problems';
-import { getTriggerKey, type WeeklySchedule } from './weekly-schedule';
+import { getHourMask, getTriggerKey, type WeeklySchedule } from './weekly-schedule';
 
 /** An event with the facts about it that several checks need. */
 export type CheckedEvent = {
@@ -19,6 +19,8 @@ export type CheckedEvent = {
   /** The triggers without which it cannot match. */
   requiredTriggers: readonly Trigger[];
   schedule: WeeklySchedule;
+  /** Rules out most pairs of events before their schedules are compared. */
+  hourMask: number;
   /** With `schedule`, these conditions are exactly when it matches. */
   conditionKeys: string[];
   /** The settings of its start profile. */
@@ -39,11 +41,13 @@ export function createCheckedEvent(
   isSupported: IsSupported,
 ): CheckedEvent {
   const triggers = allTriggers.filter(({ enabled }) => enabled);
+  const schedule = getEventSchedule(event, triggers);
   return {
     event,
     startProblem: findStartProblem(event, triggers, isSupported),
     requiredTriggers: needsEveryTrigger(event, triggers) ? triggers : [],
-    schedule: getEventSchedule(event, triggers),
+    schedule,
+    hourMask: getHourMask(schedule),
     conditionKeys: listConditionKeys(event, triggers),
     settingKeys: getSettingKeys(getLayerSettings(event.startProfileId, profiles)),
   };

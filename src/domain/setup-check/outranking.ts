@@ -36,12 +36,13 @@ export function findPermanentWinner(
   checked: CheckedEvent,
   rivalIndex: RivalIndex,
 ): CheckedEvent | undefined {
-  const { event, conditionKeys, settingKeys } = checked;
+  const { event, conditionKeys, hourMask, settingKeys } = checked;
   if (event.startProfileId === null) return undefined;
 
   for (const conditionKey of [undefined, ...conditionKeys]) {
     for (const rival of rivalIndex.get(conditionKey) ?? []) {
       if (rival.event.priority < event.priority) break;
+      if ((rival.hourMask & hourMask) !== hourMask) continue;
       const isWinner =
         rival.event.id !== event.id &&
         rival.event.startProfileId !== event.startProfileId &&

@@ -6,7 +6,8 @@ import type { Interval } from '../triggers/intervals';
 import { combineMatches, matchTrigger } from '../triggers/match-trigger';
 import type { Trigger } from '../triggers/trigger';
 
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const WEEK_MS = 7 * 24 * HOUR_MS;
 
 /** Sorted, disjoint windows, as offsets from the start of a week. */
 export type WeeklySchedule = readonly Interval[];
@@ -56,6 +57,17 @@ export function getLongestWindowMs(schedule: WeeklySchedule): number {
     durationsMs.push(first === last ? Infinity : first.endMs + WEEK_MS - last.startMs);
   }
   return Math.max(0, ...durationsMs);
+}
+
+/** Bit N is set when `schedule` touches hour N of any day. */
+export function getHourMask(schedule: WeeklySchedule): number {
+  let mask = 0;
+  for (const { startMs, endMs } of schedule) {
+    const firstHour = Math.floor(startMs / HOUR_MS);
+    const endHour = Math.min(endMs / HOUR_MS, firstHour + 24);
+    for (let hour = firstHour; hour < endHour; hour += 1) mask |= 1 << (hour % 24);
+  }
+  return mask;
 }
 
 export function containsSchedule(outer: WeeklySchedule, inner: WeeklySchedule): boolean {

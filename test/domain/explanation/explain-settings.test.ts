@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { explainSettings } from '@/domain/explanation/explain-settings';
 import { getLayerSettings } from '@/domain/layers/layer-context';

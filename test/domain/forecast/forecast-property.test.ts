@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createForecast } from '@/domain/forecast/forecast';
 import { FORECAST_DAY_COUNT, getDayStartMs } from '@/domain/forecast/timeline';

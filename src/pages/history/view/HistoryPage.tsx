@@ -22,7 +22,7 @@ function renderItem({
   item,
   index,
   section,
-}: SectionListRenderItemInfo<HistoryItem>): ReactElement {
+}: SectionListRenderItemInfo<HistoryItem, unknown>): ReactElement {
   if (item.type === 'notice') return <NoticeBanner notice={item.notice} />;
   return (
     <LogEntryRow
@@ -42,19 +42,17 @@ export function HistoryPage(): ReactElement {
   const notices = useEngineState(({ data }) => data.notices);
   const sections = groupHistoryByDay(log, notices).map(({ dayMs, items }) => ({
     key: String(dayMs),
-    dayMs,
+    title: formatDay(dayMs, todayMs, locale),
     data: items,
   }));
 
   return (
     <Screen title="History" onBack={closeScreen} isScrollable={false}>
-      <SectionList
+      <SectionList<HistoryItem, { title: string }>
         sections={sections}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
-        renderSectionHeader={({ section }) => (
-          <SectionLabel>{formatDay(section.dayMs, todayMs, locale)}</SectionLabel>
-        )}
+        renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
         renderSectionFooter={() => <View style={styles.sectionFooter} />}
         initialNumToRender={INITIAL_ROW_COUNT}
         // Makes the list a keyboard stop, since its rows hold no controls.

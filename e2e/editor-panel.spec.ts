@@ -62,11 +62,19 @@ test('the global switch turns events off', async ({ page, app }) => {
   await expect(page.getByText('Events are off')).toBeVisible();
 });
 
-for (const name of ['Week ahead', 'History', 'Import / Export', 'Settings']) {
+const EXPECTED_ROUTES = {
+  'Week ahead': '/week-ahead',
+  History: '/history',
+  'Import / Export': '/import-export',
+  Settings: '/settings',
+};
+
+for (const [name, expectedRoute] of Object.entries(EXPECTED_ROUTES)) {
   test(`links to ${name}`, async ({ page, app }) => {
     await app.open();
     const panel = await openPanel(page);
     await panel.getByRole('link', { name }).click();
-    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+    await expect(page).toHaveURL(expectedRoute);
+    await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
   });
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTimers, renderApp } from '../support/render-app';
@@ -56,4 +57,17 @@ test('an activation gives haptic feedback', async () => {
   fireEvent.press(screen.getByText('Home'));
   await advanceTimers();
   expect(playHaptic.mock.calls).toEqual([['activation']]);
+});
+
+test('the hardware back button asks before it leaves a changed form', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { router } = await renderApp({ seed: THREE_PROFILES, route: '/profile/Home' });
+  fireEvent.changeText(screen.getByDisplayValue('Home'), 'Cottage');
+  await advanceTimers();
+
+  const [, pressBack] = addEventListener.mock.calls.at(-1)!;
+  act(() => void pressBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+  await advanceTimers();
+  expect(screen.getByText('Discard changes?')).toBeTruthy();
+  expect(router.getPathname()).toBe('/profile/Home');
 });

@@ -1,7 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { advanceTimers, renderApp } from '../support/render-app';
+
+/** The preset mocks `AppState`, so this calls the listeners that it has recorded. */
+function changeAppState(state: AppStateStatus) {
+  const { calls } = jest.spyOn(AppState, 'addEventListener').mock;
+  act(() => calls.forEach(([, listener]) => listener(state)));
+}
+
+beforeEach(() => jest.clearAllMocks());
 
 test('a launch that is still unresolved after a second shows a spinner and no screen', async () => {
   const appWindow = {
@@ -36,11 +44,19 @@ test('a closing Activator needs no timer once another app covers it', async () =
     seed: { profiles: [{ id: 'Car' }] },
     state: { launchOrigin: 'widget' },
   });
-  const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
   fireEvent.press(screen.getByText('Car'));
   await advanceTimers(0);
   expect(phone.getState().isWindowInFront).toBe(true);
 
-  act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  changeAppState('background');
   expect(phone.getState().isWindowInFront).toBe(false);
+});
+
+test('a return without an origin shows the Editor, not the Activator that was left', async () => {
+  await renderApp({ state: { launchOrigin: 'widget' } });
+  changeAppState('background');
+  changeAppState('active');
+  await advanceTimers();
+  expect(screen.getByText('No profiles yet')).toBeTruthy();
+  expect(screen.queryByText('Switch profile')).toBeNull();
 });

@@ -6,7 +6,8 @@ import { type Palette, radii, sizes, spacing, useThemedStyles } from '@/theme';
 
 import { DragHandle } from './DragHandle';
 
-/** The part of the drag handle's touch target that lies over the card's content. */
+/** The widths that the card's header leaves free for the control and the drag handle. */
+const CONTROL_OVERLAP = sizes.touchTarget + spacing.sm;
 const HANDLE_OVERLAP = sizes.touchTarget - spacing.lg;
 
 export type RowPosition = {
@@ -44,7 +45,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const { id, isSelected, position, onOpen, onOpenMenu, testID, control, footer, children } = props;
   const styles = useThemedStyles(createStyles);
   const moveActions = position ? listMoveActions(position) : [];
-  const controlsWidth = (control ? sizes.touchTarget : 0) + (position ? HANDLE_OVERLAP : 0);
+  const controlsWidth = (control ? CONTROL_OVERLAP : 0) + (position ? HANDLE_OVERLAP : 0);
 
   function runAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     const moveAction = moveActions.find(({ name }) => name === actionName);

@@ -27,8 +27,8 @@ export function useWindowContent(): WindowControl {
   const [content, setContent] = useState<WindowContent>('loading');
   const [segment = '(editor)']: readonly string[] = useSegments();
 
-  const showAppIfContentIs = (expected: WindowContent): void =>
-    setContent((current) => (current === expected ? 'app' : current));
+  const replaceContent = (expected: WindowContent, next: WindowContent): void =>
+    setContent((current) => (current === expected ? next : current));
 
   function openEditor(): void {
     if (!FORM_SEGMENTS.includes(segment)) returnToEditor();
@@ -37,11 +37,11 @@ export function useWindowContent(): WindowControl {
 
   function closeWindow(): void {
     setContent('none');
-    appWindow.moveToBack().catch(() => showAppIfContentIs('none'));
+    appWindow.moveToBack().catch(() => replaceContent('none', 'app'));
   }
 
   const showLaunchTarget = useEffectEvent((origin: LaunchOrigin | null) => {
-    if (origin === null) return showAppIfContentIs('loading');
+    if (origin === null) return replaceContent('loading', 'app');
     const { launchTargets } = getState(engine.store).data.appSettings;
     if (origin !== 'tile' && launchTargets[origin] === 'editor') return openEditor();
     if (segment === 'activator') returnToEditor();
@@ -60,10 +60,12 @@ export function useWindowContent(): WindowControl {
     return unsubscribe;
   }, [engine, appWindow]);
 
-  // A link, an alert or the recent apps bring the window to the front without a launch origin.
+  // A link, an alert or the recent apps bring the window to the front without a launch origin,
+  // and must find the app there, not an Activator that the owner left.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') showAppIfContentIs('none');
+      if (state === 'background') replaceContent('activator', 'none');
+      if (state === 'active') replaceContent('none', 'app');
     });
     return () => subscription.remove();
   }, []);

@@ -4,7 +4,7 @@ import type { LaunchTarget } from '@/domain/app-settings';
 
 import type { Seed } from '../dev/fakes/seed-data';
 import { SAMPLE_PROFILES } from '../dev/sample-data';
-import { getActivator, openActivator } from './support/editor-actions';
+import { chooseRowAction, getActivator, openActivator } from './support/editor-actions';
 import { expect, test } from './support/fixtures';
 
 function createSeed(target: LaunchTarget): Seed {
@@ -47,6 +47,19 @@ test('a warm launch draws nothing behind the Activator', async ({ page, app }) =
   await app.launchFrom('notif');
   await expect(getActivator(page)).toBeVisible();
   await expect(getAppLayer(page)).toHaveCSS('opacity', '0');
+});
+
+test('a dialog that was open in the app is not drawn behind the Activator', async ({
+  page,
+  app,
+}) => {
+  await app.open({ seed: createSeed('activator') });
+  await chooseRowAction(page, 'Work', 'Delete');
+  await app.launchFrom('notif');
+  const dialogContent = page.getByText('Delete “Work”?');
+  await expect
+    .poll(() => dialogContent.evaluate((node) => node.checkVisibility({ opacityProperty: true })))
+    .toBe(false);
 });
 
 test('a warm launch for the Editor closes the screen above it', async ({ page, app }) => {

@@ -11,9 +11,9 @@ import type { Option } from './option';
 import { TextField } from './TextField';
 
 const UNITS = [
-  { key: 'hours', label: 'Hours' },
-  { key: 'minutes', label: 'Minutes' },
-  { key: 'seconds', label: 'Seconds' },
+  { key: 'hours', label: 'Hours', unitSec: 3600 },
+  { key: 'minutes', label: 'Minutes', unitSec: 60 },
+  { key: 'seconds', label: 'Seconds', unitSec: 1 },
 ] as const;
 
 /** `value`, `min`, `max` and the preset values are in seconds. */
@@ -49,7 +49,7 @@ export function DurationForm({
     <>
       <ChipGroup label="Presets" options={presets} value={totalSeconds} onChange={onChange} />
       <View style={styles.fields}>
-        {UNITS.map(({ key, label }) => (
+        {UNITS.filter(({ unitSec }) => unitSec <= max).map(({ key, label }) => (
           <View key={key} style={styles.field}>
             <TextField
               label={label}

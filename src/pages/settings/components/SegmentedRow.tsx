@@ -17,7 +17,9 @@ type SegmentedRowProps<Value> = {
 export function SegmentedRow<Value extends string>(props: SegmentedRowProps<Value>): ReactElement {
   return (
     <View style={styles.row}>
-      <RowLabel label={props.label} />
+      <View style={styles.label}>
+        <RowLabel label={props.label} />
+      </View>
       <View style={styles.control}>
         <SegmentedControl {...props} />
       </View>
@@ -34,5 +36,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.row,
     paddingVertical: spacing.sm,
   },
-  control: { minWidth: sizes.segmentedControlMinWidth, maxWidth: '100%' },
+  // The label takes nearly all spare width, so the control stretches only on a line of its own.
+  label: { flexGrow: 1000, maxWidth: '100%' },
+  control: { flexGrow: 1, minWidth: sizes.segmentedControlMinWidth, maxWidth: '100%' },
 });

@@ -31,7 +31,7 @@ export function NetworkControl({
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={row.label}
-        subtitle="A network that this phone has joined before"
+        subtitle="Choose a network that is saved on this phone"
       >
         <NetworkChoices value={value} onChoose={chooseNetwork} />
         <NetworkNameForm onChoose={chooseNetwork} />

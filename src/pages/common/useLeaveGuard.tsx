@@ -2,8 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useRef, useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-
+import { DiscardDialog } from './DiscardDialog';
 import { useCloseScreen } from './useCloseScreen';
 
 type LeaveGuard = { guardDialog: ReactElement; closeWithoutAsking: () => void };
@@ -32,15 +31,10 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
   }
 
   const guardDialog = (
-    <ConfirmDialog
+    <DiscardDialog
       isOpen={blockedAction !== null}
-      title="Discard changes?"
-      message="What you changed here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={discardChanges}
-      onCancel={() => setBlockedAction(null)}
+      onDiscard={discardChanges}
+      onKeepEditing={() => setBlockedAction(null)}
     />
   );
   return { guardDialog, closeWithoutAsking };

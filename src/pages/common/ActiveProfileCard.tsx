@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { ProfileIcon } from '@/components/ProfileIcon';
 import { Touchable } from '@/components/Touchable';
 import { canResumeEvents, getActiveProfile } from '@/domain/automation-status';
 import { getActiveCause } from '@/domain/explanation/active-cause';
@@ -14,15 +15,15 @@ import { useLocale } from '@/hooks/useLocale';
 import { useTodayMs } from '@/hooks/useTodayMs';
 import { formatActiveCause } from '@/text/cause-text';
 import { NO_ACTIVE_PROFILE } from '@/text/status-text';
-import { type Palette, radii, spacing, useThemedStyles } from '@/theme';
+import { type Palette, radii, spacing, useTheme, useThemedStyles } from '@/theme';
 
-import { ProfileTile } from './ProfileTile';
 import { TodayOutlook } from './TodayOutlook';
 
 const MAX_TITLE_LENGTH = 10;
 
 /** `opensWhy` is false on the Why screen itself. */
 export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): ReactElement {
+  const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { engine } = useApp();
   const locale = useLocale();
@@ -50,7 +51,11 @@ export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): 
       )}
       <View style={styles.header}>
         <View style={styles.identity}>
-          <ProfileTile profile={profile} size="lg" />
+          <ProfileIcon
+            icon={profile?.icon ?? 'options'}
+            color={profile?.color ?? colors.heroTrack}
+            size="lg"
+          />
           <View accessible style={styles.text}>
             {profile && (
               <AppText variant="secondary" tone="onHeroSecondary">

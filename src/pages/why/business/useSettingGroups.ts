@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { explainSettings, type SettingGroup } from '@/domain/explanation/explain-settings';
-import { SETTING_KEYS, type SettingValues } from '@/domain/settings/setting-values';
+import { SETTING_KEYS } from '@/domain/settings/setting-values';
 import { readDeviceValues } from '@/engine/device-access';
 import { useApp } from '@/hooks/useApp';
 import { useEngineState } from '@/hooks/useEngineState';
@@ -16,12 +17,18 @@ export function useSettingGroups(): SettingGroup[] | undefined {
     // Until the writes are finished, the device's old values would look like changes by hand.
     if (data.runtime.pendingChange) return;
     let isCurrent = true;
-    const updateGroups = (deviceValues: SettingValues): void => {
+    async function updateGroups(): Promise<void> {
+      const deviceValues = await readDeviceValues(deviceSettings, SETTING_KEYS);
       if (isCurrent) setGroups(explainSettings(data, deviceValues));
-    };
-    void readDeviceValues(deviceSettings, SETTING_KEYS).then(updateGroups);
+    }
+    void updateGroups();
+    // The owner may return from changing a setting by hand.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void updateGroups();
+    });
     return () => {
       isCurrent = false;
+      subscription.remove();
     };
   }, [deviceSettings, data]);
 

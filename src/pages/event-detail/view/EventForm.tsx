@@ -7,6 +7,7 @@ import { useIsWideLayout } from '@/theme';
 
 import { useEventForm } from '../business/useEventForm';
 import { ActionsSection } from '../components/ActionsSection';
+import { DraftFindings } from '../components/DraftFindings';
 import { LiveSections } from '../components/LiveSections';
 import { PrecedenceSection } from '../components/PrecedenceSection';
 
@@ -33,6 +34,7 @@ export function EventForm({ eventId, isNew }: EventFormProps): ReactElement {
         onOpenMenu={isNew ? undefined : () => setIsMenuOpen(true)}
       >
         <LiveSections control={control} eventId={eventId} />
+        <DraftFindings control={control} />
         <ActionsSection control={control} />
         <PrecedenceSection control={control} />
       </FormScreen>

@@ -12,7 +12,7 @@ const CATALOG_TEXTS = {
     label: 'Devices',
     noun: 'device',
     emptyText:
-      'No paired devices found. Grant Bluetooth access, and pair one in Android’s settings.',
+      'No paired devices found. Check that Bluetooth is on and that Attune has access to it.',
   },
   calendars: {
     label: 'Calendars',

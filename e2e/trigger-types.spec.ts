@@ -140,11 +140,7 @@ const CASES: Record<TriggerType, TriggerCase> = {
     makeMatch: (app) => app.setReading('nfc', { scans: [{ tagId: '04A2', at: NOW }] }),
   },
   radio: {
-    fillForm: ({ form }) =>
-      form
-        .getByRole('radiogroup', { name: 'Airplane mode' })
-        .getByRole('radio', { name: 'On' })
-        .click(),
+    fillForm: ({ form }) => form.getByRole('checkbox', { name: 'Airplane mode on' }).click(),
     title: 'Airplane mode on',
     makeMatch: (app) => app.setReading('radio', { airplane: true }),
   },

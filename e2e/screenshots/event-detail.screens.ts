@@ -2,7 +2,13 @@ import { TRIGGER_TYPES, type TriggerType } from '@/domain/triggers/trigger';
 
 import type { Seed } from '../../dev/fakes/seed-data';
 import { SAMPLE_EVENTS, SAMPLE_PROFILES } from '../../dev/sample-data';
-import { chooseTriggerType, fillEventName, getButton, openTrigger } from '../support/event-actions';
+import {
+  chooseOption,
+  chooseTriggerType,
+  fillEventName,
+  getButton,
+  openTrigger,
+} from '../support/event-actions';
 import type { Scene } from '../support/scenes';
 
 const SEED: Seed = {
@@ -62,6 +68,11 @@ export const scenes: Scene[] = [
     },
     viewports: ['phone', 'smallPhone', 'tablet'],
   },
+  {
+    ...OFFICE_HOURS,
+    name: 'event-finding',
+    runSteps: ({ page }) => chooseOption(page, 'End profile', 'No end profile'),
+  },
   { ...NEW_EVENT, name: 'event-invalid', runSteps: ({ page }) => getButton(page, 'Save').click() },
   {
     ...NEW_EVENT,
@@ -79,6 +90,12 @@ export const scenes: Scene[] = [
     runSteps: ({ page }) => getButton(page, 'Add trigger').click(),
   },
   ...TRIGGER_TYPES.map(createFormScene),
+  {
+    ...NEW_EVENT,
+    name: 'trigger-nfc-scan',
+    runSteps: async ({ page }) =>
+      getButton(await chooseTriggerType(page, 'nfc'), 'Scan a tag').click(),
+  },
   {
     ...OFFICE_HOURS,
     name: 'trigger-edit',

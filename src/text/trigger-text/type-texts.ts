@@ -51,13 +51,13 @@ export const TRIGGER_TYPE_TEXTS = {
   },
   cell: {
     label: 'Mobile cell',
-    description: 'While you are near the mobile masts of a place, without GPS',
+    description: 'Near a place, by its mobile masts',
     icon: 'cellular',
   },
   nfc: { label: 'NFC tag', description: 'After you hold the phone to a tag', icon: 'pricetag' },
   radio: {
     label: 'Radios',
-    description: 'While Wi-Fi, airplane mode or another radio is on or off',
+    description: 'While Wi-Fi or another radio is on or off',
     icon: 'radio',
   },
   alarm: { label: 'Alarm clock', description: 'Before or after your next alarm', icon: 'alarm' },

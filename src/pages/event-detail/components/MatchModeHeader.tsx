@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import type { EventControl } from '../business/useEventForm';
 
@@ -20,17 +20,20 @@ export function MatchModeHeader({ control }: { control: EventControl }): ReactEl
       <AppText role="heading" variant="label" tone="secondary" style={styles.heading}>
         {`When ${value} of these match`}
       </AppText>
-      <SegmentedControl
-        label="Triggers that must match"
-        options={MATCH_MODE_OPTIONS}
-        value={value}
-        onChange={onChange}
-      />
+      <View style={styles.control}>
+        <SegmentedControl
+          label="Triggers that must match"
+          options={MATCH_MODE_OPTIONS}
+          value={value}
+          onChange={onChange}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  control: { minWidth: sizes.touchTarget * 3 },
   heading: { flex: 1, paddingHorizontal: spacing.xs },
 });

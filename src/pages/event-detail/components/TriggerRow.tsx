@@ -82,6 +82,6 @@ const createStyles = (colors: Palette) =>
     },
     pressed: { backgroundColor: colors.subtle },
     inert: { pointerEvents: 'none' },
-    badge: { position: 'absolute', right: -spacing.sm, bottom: -spacing.sm },
+    badge: { position: 'absolute', right: -spacing.xs, bottom: -spacing.sm },
     text: { flex: 1, pointerEvents: 'box-none' },
   });

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppToast } from '@/components/AppToast';
-import { type Palette, sizes, useIsWideLayout, useThemedStyles } from '@/theme';
+import { durations, type Palette, sizes, useIsWideLayout, useThemedStyles } from '@/theme';
 
 type FormModalProps = { title: string; onClose: () => void; children: ReactNode };
 
@@ -12,18 +12,16 @@ type FormModalProps = { title: string; onClose: () => void; children: ReactNode 
 export function FormModal({ title, onClose, children }: FormModalProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWideLayout();
-  const isMotionReduced = useReducedMotion();
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.panes}>
+      <Animated.View entering={FadeIn.duration(durations.sheet)} style={styles.panes}>
         {isWide && (
           <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
         )}
@@ -32,7 +30,7 @@ export function FormModal({ title, onClose, children }: FormModalProps): ReactEl
           {/* The app's own toast host lies under the modal. */}
           <AppToast />
         </SafeAreaProvider>
-      </View>
+      </Animated.View>
     </Modal>
   );
 }

@@ -35,7 +35,7 @@ export function PhoneNumbersField({
 
   return (
     <CardSection>
-      <TextListField {...fieldProps} list={list} emptyHint="Leave it empty to match anyone" />
+      <TextListField {...fieldProps} list={list} emptyHint="Leave it empty to match anyone." />
       <Button
         label="Choose a contact"
         icon="person-add"

@@ -35,7 +35,7 @@ export function BatteryFields({ params, onChange, errors }: FieldsProps<'battery
       </CardSection>
       <SegmentedField
         label="Charger"
-        hint="A plugged-in phone counts as charging, also when it is full."
+        hint="Plugged in counts as charging, even when full."
         options={CHARGING_OPTIONS}
         value={params.charging}
         onChange={(charging) => onChange({ charging })}

@@ -50,7 +50,7 @@ export function WifiFields({ params, onChange, errors }: FieldsProps<'wifi'>): R
         <TextListField
           list={list}
           label="Network name"
-          emptyHint="Leave it empty to match any network"
+          emptyHint="Leave it empty to match any network."
           error={errors.ssids}
         />
       </CardSection>

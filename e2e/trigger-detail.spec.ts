@@ -1,5 +1,6 @@
 import { SAMPLE_SEED } from '../dev/sample-data';
 import {
+  chooseCatalogItem,
   chooseTriggerType,
   confirmTrigger,
   getButton,
@@ -147,8 +148,7 @@ test('a chosen app that was uninstalled can be deselected', async ({ page, app }
     route: '/event/apps',
   });
   await openTrigger(page, 'Using Maps or 1 other app');
-  await getButton(page, /^Apps,/).click();
-  await page.getByRole('checkbox', { name: 'Unknown app' }).click();
+  await chooseCatalogItem(page, 'Apps', 'Unknown app');
 
   await expect(
     getTriggerForm(page, 'application').getByText('Using Maps', { exact: true }),

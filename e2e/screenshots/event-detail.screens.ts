@@ -1,7 +1,7 @@
 import { TRIGGER_TYPES, type TriggerType } from '@/domain/triggers/trigger';
 
 import type { Seed } from '../../dev/fakes/seed-data';
-import { SAMPLE_EVENTS, SAMPLE_PROFILES } from '../../dev/sample-data';
+import { SAMPLE_EVENTS, SAMPLE_PROFILES, SAMPLE_SEED } from '../../dev/sample-data';
 import {
   chooseOption,
   chooseTriggerType,
@@ -71,6 +71,7 @@ export const scenes: Scene[] = [
   {
     ...OFFICE_HOURS,
     name: 'event-finding',
+    seed: SAMPLE_SEED,
     runSteps: ({ page }) => chooseOption(page, 'End profile', 'No end profile'),
   },
   { ...NEW_EVENT, name: 'event-invalid', runSteps: ({ page }) => getButton(page, 'Save').click() },

@@ -41,6 +41,7 @@ test('the hardware back button asks before it closes a changed trigger form', as
   await renderEventForm();
   await pressButton(/^Within 200 m/);
   fireEvent.changeText(screen.getByLabelText('Radius (metres)'), '300');
+  await advanceTimers();
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 

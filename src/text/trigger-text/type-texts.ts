@@ -57,7 +57,7 @@ export const TRIGGER_TYPE_TEXTS = {
   nfc: { label: 'NFC tag', description: 'After you hold the phone to a tag', icon: 'pricetag' },
   radio: {
     label: 'Radios',
-    description: 'While Wi-Fi or another radio is on or off',
+    description: 'While a radio is on or off',
     icon: 'radio',
   },
   alarm: { label: 'Alarm clock', description: 'Before or after your next alarm', icon: 'alarm' },

@@ -13,6 +13,7 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: '75%',
   retries: 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },

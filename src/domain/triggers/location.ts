@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { createIntegerSchema, MAX_NAME_LENGTH } from '../common-schemas';
 import type { TriggerDefinition } from './definition';
 
-export const MIN_RADIUS_M = 50;
-export const MAX_RADIUS_M = 10_000;
+const MIN_RADIUS_M = 50;
+const MAX_RADIUS_M = 10_000;
 const EARTH_RADIUS_M = 6_371_000;
 
 function createCoordinateSchema(label: string, limit: number): z.ZodNumber {

@@ -48,7 +48,7 @@ export const triggerSchema = z.discriminatedUnion('type', [
 
 export type Trigger = z.infer<typeof triggerSchema>;
 export type TriggerType = Trigger['type'];
-export type TriggerOf<Type extends TriggerType> = Extract<Trigger, { type: Type }>;
+type TriggerOf<Type extends TriggerType> = Extract<Trigger, { type: Type }>;
 
 type ParamsByType = { [Type in TriggerType]: TriggerOf<Type>['params'] };
 export type TriggerParams<Type extends TriggerType = TriggerType> = ParamsByType[Type];

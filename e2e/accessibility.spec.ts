@@ -1,0 +1,27 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { doubleTextSize, listClippedElements } from './support/large-text';
+import { listScenes, openScene, waitUntilSettled } from './support/scenes';
+
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+// The home-screen scenes show the simulator's drawing of Android's surfaces, not the app.
+for (const scene of listScenes().filter(({ name }) => !name.startsWith('home-screen'))) {
+  test(`${scene.name} is accessible`, async ({ page, app }) => {
+    await openScene(scene, page, app);
+    await waitUntilSettled(page);
+    expect.soft(await listSeriousViolations(page), 'axe').toEqual([]);
+
+    await app.setViewport('smallPhone');
+    await waitUntilSettled(page);
+    await doubleTextSize(page);
+    expect(await listClippedElements(page), 'at 320 dp with 200% text').toEqual([]);
+  });
+}

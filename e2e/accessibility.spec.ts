@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { SIMULATOR_PATH } from '../dev/simulator/simulator-path';
 import { expect, test } from './support/fixtures';
 import { doubleTextSize, listClippedElements } from './support/large-text';
 import { listScenes, openScene, waitUntilSettled } from './support/scenes';
@@ -12,8 +13,8 @@ async function listSeriousViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
-// The home-screen scenes show the simulator's drawing of Android's surfaces, not the app.
-for (const scene of listScenes().filter(({ name }) => !name.startsWith('home-screen'))) {
+// The simulator's own page is a development tool and is left out.
+for (const scene of listScenes().filter(({ route }) => route !== SIMULATOR_PATH)) {
   test(`${scene.name} is accessible`, async ({ page, app }) => {
     await openScene(scene, page, app);
     await waitUntilSettled(page);

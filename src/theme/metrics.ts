@@ -34,7 +34,7 @@ export const sizes = {
   borderStrong: 2,
   wideLayoutMinWidth: 720,
   contentMaxWidth: 692,
-  listPaneWidth: 410,
+  listPane: { width: 410, maxWidth: '46%' },
   panelWidth: 316,
   sheetMaxWidth: 560,
   dialogMaxWidth: 400,

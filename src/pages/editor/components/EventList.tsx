@@ -4,6 +4,7 @@ import { useApp } from '@/hooks/useApp';
 import { useEngineState } from '@/hooks/useEngineState';
 import { useTriggerTextContext } from '@/hooks/useTriggerTextContext';
 import { EventMenu } from '@/pages/common/EventMenu';
+import { EventsOffBanner } from '@/pages/common/EventsOffBanner';
 import { formatEventListSubtitle } from '@/text/editor-text';
 
 import { useEventList } from '../business/useEventList';
@@ -11,7 +12,6 @@ import { useItemMenu } from '../business/useItemMenu';
 import { useItemRoutes } from '../business/useItemRoutes';
 import { usePreference } from '../business/usePreference';
 import { EventRow } from './EventRow';
-import { EventsOffBanner } from './EventsOffBanner';
 import { FilteredEmptyState } from './FilteredEmptyState';
 import { FirstItemState } from './FirstItemState';
 import { ItemList } from './ItemList';

@@ -36,8 +36,7 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row' },
     listPane: {
-      width: sizes.listPaneWidth,
-      maxWidth: '46%',
+      ...sizes.listPane,
       borderRightWidth: sizes.border,
       borderColor: colors.border,
     },

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { type TemplateId, TEMPLATES } from '@/domain/templates/templates';
 import { useEngineState } from '@/hooks/useEngineState';
-import { EventsOffBanner } from '@/pages/editor/components/EventsOffBanner';
+import { EventsOffBanner } from '@/pages/common/EventsOffBanner';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
 import { TriggerParamsFields } from '@/pages/trigger-detail';
 import { TEMPLATE_TEXTS } from '@/text/template-text';

@@ -38,5 +38,5 @@ export function FormModal({ title, onClose, children }: FormModalProps): ReactEl
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row' },
-    backdrop: { width: sizes.listPaneWidth, maxWidth: '46%', backgroundColor: colors.overlay },
+    backdrop: { ...sizes.listPane, backgroundColor: colors.overlay },
   });

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { useForecast } from '@/hooks/useForecast';
-import { EventsOffBanner } from '@/pages/editor/components/EventsOffBanner';
+import { EventsOffBanner } from '@/pages/common/EventsOffBanner';
 import { TemplateList } from '@/pages/common/TemplateList';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
 

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { useApp } from '@/hooks/useApp';
-import { reportEditResult } from '@/pages/common/reportEditResult';
+
+import { reportEditResult } from './reportEditResult';
 
 export function EventsOffBanner(): ReactElement {
   const { engine } = useApp();

@@ -54,9 +54,10 @@ export function createFakeOutputs({ getState, updateState, subscribe }: PhoneSto
         subscribe(({ launchOrigin }, previous) => {
           if (launchOrigin === null || launchOrigin === previous.launchOrigin) return;
           updateState({ launchOrigin: null });
-          listener(launchOrigin);
+          listener(launchOrigin, previous.isWindowInFront);
         }),
       moveToBack: () => recordChanges({ isWindowInFront: false }),
+      setTheme: (windowTheme) => updateState({ windowTheme }),
     },
 
     backupDirectory: {

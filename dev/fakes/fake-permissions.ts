@@ -47,6 +47,8 @@ export function createFakePermissions({
       }
       return Promise.resolve();
     },
+    openBatteryScreen: () =>
+      Promise.resolve(updateState({ openedPanels: [...getState().openedPanels, 'battery'] })),
     listSettingPermissions: (key) => listSettingPermissions(key, getState().apiLevel),
     listTriggerPermissions: (type) => listTriggerPermissions(type, getState().apiLevel),
     subscribe: (listener) =>

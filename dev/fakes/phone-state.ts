@@ -1,3 +1,4 @@
+import type { Preferences } from '@/domain/app-settings';
 import type { SettingKey, SettingValues } from '@/domain/settings/setting-values';
 import type { Reading, SourceType } from '@/domain/triggers/source-state';
 import type { LaunchOrigin } from '@/ports/app-window';
@@ -52,13 +53,14 @@ export type PhoneState = {
   alerts: { title: string; body: string }[];
   toasts: string[];
   playedSoundUris: string[];
-  openedPanels: SettingKey[];
+  openedPanels: (SettingKey | 'battery')[];
 
   homeScreen: HomeScreenSnapshot | null;
   pinnedShortcuts: HomeScreenProfile[];
   /** What opened the window, until the app takes it. */
   launchOrigin: LaunchOrigin | null;
   isWindowInFront: boolean;
+  windowTheme: Preferences['theme'];
 };
 
 const DEFAULT_PHONE_STATE: PhoneState = {
@@ -94,6 +96,7 @@ const DEFAULT_PHONE_STATE: PhoneState = {
   pinnedShortcuts: [],
   launchOrigin: null,
   isWindowInFront: true,
+  windowTheme: 'system',
 };
 
 export type PhoneStore = {

@@ -9,6 +9,7 @@ import { SystemToast } from './SystemToast';
 /** What Android draws over the app's window. It also hides the window while that is at the back. */
 export function SystemUi({ phone }: { phone: BrowserPhone }): ReactElement {
   const isWindowInFront = usePhoneState(phone, 'isWindowInFront');
+  const windowTheme = usePhoneState(phone, 'windowTheme');
 
   useEffect(() => {
     document.body.classList.toggle('in-background', !isWindowInFront);
@@ -17,7 +18,7 @@ export function SystemUi({ phone }: { phone: BrowserPhone }): ReactElement {
   }, [isWindowInFront]);
 
   return (
-    <SystemThemeProvider>
+    <SystemThemeProvider theme={windowTheme}>
       <SystemDialog phone={phone} />
       <SystemToast phone={phone} />
     </SystemThemeProvider>

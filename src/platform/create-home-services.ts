@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { requireNativeModule } from 'expo';
 import * as ExpoNotifications from 'expo-notifications';
-import { AppState, Platform, ToastAndroid } from 'react-native';
+import { Appearance, AppState, Platform, ToastAndroid } from 'react-native';
 
 import type { Services } from '@/ports/services';
 
@@ -13,7 +13,7 @@ import { createAndroidNotifications } from './notifications/android-notification
 export function createHomeServices(): Pick<Services, 'notifications' | 'homeScreen' | 'appWindow'> {
   const homeModule = requireNativeModule<HomeModule>('AttuneHome');
   return {
-    appWindow: createAndroidAppWindow(homeModule),
+    appWindow: createAndroidAppWindow(homeModule, Appearance),
     homeScreen: createAndroidHomeScreen(homeModule, Ionicons.glyphMap),
     notifications: createAndroidNotifications({
       homeModule,

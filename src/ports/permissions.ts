@@ -36,6 +36,8 @@ export interface Permissions {
   getShizukuState(): Promise<ShizukuState>;
   /** Shows the system prompt or screen, and resolves when the owner has returned from it. */
   requestPermission(id: PermissionId): Promise<void>;
+  /** Opens Android's battery screen for the app, whatever its status, and resolves on return. */
+  openBatteryScreen(): Promise<void>;
   /** The permissions that let this device apply `key` by itself, in the order to request them. */
   listSettingPermissions(key: SettingKey): PermissionId[];
   /** The permissions without which `type` never matches, in the order to request them. */

@@ -15,6 +15,7 @@ test('a launch that is still unresolved after a second shows a spinner and no sc
   const appWindow = {
     takeLaunchOrigin: () => new Promise<null>(() => undefined),
     subscribeToLaunches: () => () => undefined,
+    setTheme: () => undefined,
     moveToBack: () => Promise.resolve(),
   };
   await renderApp({ services: { appWindow } });

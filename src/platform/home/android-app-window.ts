@@ -1,3 +1,5 @@
+import type { Appearance } from 'react-native';
+
 import type { AppWindow, LaunchOrigin } from '@/ports/app-window';
 
 import type { HomeModule, Launch } from '../../../modules/attune-device/src/home-module';
@@ -21,13 +23,14 @@ function getLaunchOrigin(launch: Launch | null): LaunchOrigin | null {
 
 export function createAndroidAppWindow(
   homeModule: Pick<HomeModule, 'takeLaunch' | 'moveTaskToBack' | 'addListener'>,
+  appearance: Pick<typeof Appearance, 'setColorScheme'>,
 ): AppWindow {
   return {
     takeLaunchOrigin: async () => getLaunchOrigin(await homeModule.takeLaunch()),
     subscribeToLaunches(listener) {
       const subscription = homeModule.addListener('onLaunch', (launch) => {
         const origin = getLaunchOrigin(launch);
-        if (origin !== null) listener(origin);
+        if (origin !== null) listener(origin, launch.wasInFront);
       });
       return () => subscription.remove();
     },
@@ -35,5 +38,6 @@ export function createAndroidAppWindow(
       const isMoved = await homeModule.moveTaskToBack();
       if (!isMoved) throw new Error('moveTaskToBack returned false: the window is still in front');
     },
+    setTheme: (theme) => appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   };
 }

@@ -73,6 +73,14 @@ export function createPermissions(native: SettingsModule): Permissions {
     },
     getShizukuState: () => getShizukuState(native),
     requestPermission,
+    // Most phones have this screen from API 31. The app's details screen links to its equivalent.
+    openBatteryScreen: () =>
+      openScreen([
+        {
+          action: 'android.settings.VIEW_ADVANCED_POWER_USAGE_DETAIL',
+          data: `package:${packageName}`,
+        },
+      ]),
     listSettingPermissions: (key) => listSettingPermissions(key, apiLevel),
     listTriggerPermissions: (type) => listTriggerPermissions(type, apiLevel),
     subscribe(listener) {

@@ -12,22 +12,26 @@ function readKotlinAction(constantName: string) {
 }
 
 function createLaunch(action: string | null, isFromHistory = false): Launch {
-  return { action, isFromHistory };
+  return { action, isFromHistory, wasInFront: false };
 }
 
 function createAppWindow(pendingLaunch: Launch | null = null) {
   const listeners = new Set<(launch: Launch) => void>();
   const moveTaskToBack = jest.fn(() => Promise.resolve(true));
-  const appWindow = createAndroidAppWindow({
-    takeLaunch: () => Promise.resolve(pendingLaunch),
-    moveTaskToBack,
-    addListener(_eventName, listener) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
+  const setColorScheme = jest.fn();
+  const appWindow = createAndroidAppWindow(
+    {
+      takeLaunch: () => Promise.resolve(pendingLaunch),
+      moveTaskToBack,
+      addListener(_eventName, listener) {
+        listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      },
     },
-  });
+    { setColorScheme },
+  );
   const emitLaunch = (launch: Launch) => listeners.forEach((listener) => listener(launch));
-  return { appWindow, emitLaunch, moveTaskToBack };
+  return { appWindow, emitLaunch, moveTaskToBack, setColorScheme };
 }
 
 test.each([
@@ -54,7 +58,15 @@ test('a warm start reports its origin to the subscriber', () => {
   const listener = jest.fn();
   appWindow.subscribeToLaunches(listener);
   emitLaunch(createLaunch(MAIN_ACTION));
-  expect(listener.mock.calls).toEqual([['home']]);
+  expect(listener.mock.calls).toEqual([['home', false]]);
+});
+
+test('a warm start reports that the app was already in front', () => {
+  const { appWindow, emitLaunch } = createAppWindow();
+  const listener = jest.fn();
+  appWindow.subscribeToLaunches(listener);
+  emitLaunch({ ...createLaunch(readKotlinAction('ACTION_OPEN_ACTIVATOR')), wasInFront: true });
+  expect(listener.mock.calls).toEqual([['tile', true]]);
 });
 
 test('a warm start by a link is not reported', () => {
@@ -84,4 +96,14 @@ test('moveToBack rejects when Android keeps the window in front', async () => {
   const { appWindow, moveTaskToBack } = createAppWindow();
   moveTaskToBack.mockResolvedValue(false);
   await expect(appWindow.moveToBack()).rejects.toThrow('still in front');
+});
+
+test.each([
+  ['light', 'light'],
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('the %s theme sets the colour scheme to %s', (theme, colorScheme) => {
+  const { appWindow, setColorScheme } = createAppWindow();
+  appWindow.setTheme(theme);
+  expect(setColorScheme.mock.calls).toEqual([[colorScheme]]);
 });

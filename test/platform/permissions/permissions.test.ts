@@ -149,6 +149,19 @@ describe('requests', () => {
     expect(openScreen).toHaveBeenCalled();
   });
 
+  test('the battery screen opens although the exemption is granted', async () => {
+    const { permissions, phone } = createTestPermissions({ isGranted: true });
+
+    await permissions.openBatteryScreen();
+
+    expect(phone.openedScreens).toEqual([
+      [
+        { ...APP_DETAILS, action: 'android.settings.VIEW_ADVANCED_POWER_USAGE_DETAIL' },
+        APP_DETAILS,
+      ],
+    ]);
+  });
+
   test('a permission that does not apply opens nothing', async () => {
     const { permissions, phone } = createTestPermissions({ apiLevel: 28 });
 

@@ -1,12 +1,13 @@
 import upperFirst from 'lodash/upperFirst';
 
 import type { EventProblem, Finding, ProfileProblem } from '@/domain/setup-check/finding';
+import type { EventFix } from '@/domain/setup-check/fixes';
 import type { TriggerType } from '@/domain/triggers/trigger';
 import type { PermissionId } from '@/ports/permissions';
 
 import { formatNames } from './list-text';
 import { PERMISSION_TEXTS } from './permission-text';
-import { formatSettingSummary } from './setting-text';
+import { formatSettingSummary, getSettingLabel } from './setting-text';
 import { formatDuration } from './time-text';
 import { TRIGGER_TYPE_TEXTS } from './trigger-text';
 
@@ -42,6 +43,8 @@ export function formatEventProblem(problem: EventProblem, eventName: string): Fi
         title,
         message: `It waits ${formatDuration(problem.delaySec)}, but its time lasts only ${formatDuration(problem.windowSec)}. Shorten the start delay.`,
       };
+    case 'noEffect':
+      return { title: `${eventName} does nothing yet`, message: 'Choose a profile for it.' };
     case 'outranked':
       return {
         title: `${eventName} never wins`,
@@ -74,6 +77,24 @@ export function formatProfileProblem(problem: ProfileProblem, profileName: strin
     title: `${profileName} blocks ${eventName}`,
     message: `${cause} Set it to “No change”${fix}.`,
   };
+}
+
+export function formatEventFix({ field, value }: EventFix): string {
+  switch (field) {
+    case 'undoPrevious':
+      return 'Switch on undo';
+    case 'delaySec':
+      return 'Remove the delay';
+    case 'matchMode':
+      return 'Start on any trigger';
+    case 'priority':
+      return `Raise to ${value}`;
+  }
+}
+
+export function formatProfileFix(problem: ProfileProblem): string {
+  if (problem.type === 'inaudibleRing') return 'Use Vibrate';
+  return `Leave ${getSettingLabel(problem.setting.key)} alone`;
 }
 
 export function formatMissingPermission(id: PermissionId, userNames: string[]): FindingText {

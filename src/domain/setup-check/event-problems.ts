@@ -10,7 +10,7 @@ export function isSelfDefeating({ event, trigger }: TriggerNeed): boolean {
   return trigger.type !== 'radio' || event.undoPrevious;
 }
 
-/** Another event that changes one of the same settings for good replaces the profile in time. */
+/** False when another event later overwrites one of the same settings and does not undo that. */
 function leavesProfileOn({ event, settingKeys }: CheckedEvent, context: CheckContext): boolean {
   if (event.undoPrevious || event.endProfileId !== null || settingKeys.length === 0) return false;
   return !settingKeys.some((key) =>
@@ -30,10 +30,13 @@ export function findEventProblem(
   const { event, startProblem } = checked;
   if (startProblem) return startProblem;
   const profile = event.startProfileId && indexById(context.profiles).get(event.startProfileId);
-  if (!profile) return undefined;
+  if (!profile) return event.endProfileId || event.soundUri ? undefined : { type: 'noEffect' };
 
   const winner = findPermanentWinner(checked, context.rivalIndex);
-  if (winner) return { type: 'outranked', winnerName: winner.event.name };
+  if (winner) {
+    const { name: winnerName, priority: winnerPriority } = winner.event;
+    return { type: 'outranked', winnerName, winnerPriority };
+  }
 
   const settings = getLayerSettings(profile.id, context.profiles);
   const need = listTriggerNeeds(checked).find(

@@ -14,7 +14,8 @@ type BlockedTrigger = { setting: SettingWrite; triggerType: TriggerType };
 
 export type EventProblem =
   | StartProblem
-  | { type: 'outranked'; winnerName: string }
+  | { type: 'noEffect' }
+  | { type: 'outranked'; winnerName: string; winnerPriority: number }
   | { type: 'profileStaysOn'; profileName: string }
   | ({ type: 'blocksOwnTrigger'; profileName: string } & BlockedTrigger);
 

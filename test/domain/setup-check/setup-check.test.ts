@@ -99,3 +99,16 @@ test('ring mode with an inherited ring volume of 0 is reported', () => {
   ];
   expect(listProblems([], { profiles })).toEqual(['ringing inaudibleRing']);
 });
+
+describe('an event without a start profile', () => {
+  test('is reported when it has no other effect', () => {
+    expect(listProblems([createEvent([DAY], { startProfileId: null })])).toEqual([
+      'event noEffect',
+    ]);
+  });
+
+  test('is not reported when it has an end profile', () => {
+    const event = createEvent([DAY], { startProfileId: null, endProfileId: 'home' });
+    expect(listProblems([event])).toEqual([]);
+  });
+});

@@ -18,6 +18,9 @@ assert.ok(
 // Also proves that paths have the form that the next check expects.
 assert.ok(sources.includes('/index.ts'), 'The bundle does not contain /index.ts');
 
+// index.ts imports it lazily, and a release build can load no second bundle.
+assert.ok(sources.includes('/src/root.tsx'), 'The bundle does not contain /src/root.tsx');
+
 const developmentSources = sources.filter((source) => /^\/(dev|test|e2e)\//.test(source));
 assert.deepEqual(developmentSources, [], 'The bundle contains development sources');
 

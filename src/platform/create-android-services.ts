@@ -4,8 +4,11 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Battery from 'expo-battery';
 import * as Calendar from 'expo-calendar';
 import { randomUUID } from 'expo-crypto';
+import * as DocumentPicker from 'expo-document-picker';
+import * as FileSystem from 'expo-file-system';
 import * as Localization from 'expo-localization';
 import * as Location from 'expo-location';
+import * as Sharing from 'expo-sharing';
 
 import type { Clock } from '@/ports/clock';
 import type { Services } from '@/ports/services';
@@ -13,12 +16,16 @@ import type { Services } from '@/ports/services';
 import type { RuntimeModule } from '../../modules/attune-device/src/runtime-module';
 import type { SettingsModule } from '../../modules/attune-device/src/settings-module';
 import type { SourcesModule } from '../../modules/attune-device/src/sources-module';
-import { createDeviceServices } from './create-device-services';
+import { createDeviceCatalogs } from './catalogs/device-catalogs';
 import { createHomeServices } from './create-home-services';
-import { getPermissionStatus } from './permissions/permission-status';
+import { createBackupDirectory } from './files/backup-directory';
+import { createFiles } from './files/files';
+import { createPermissions } from './permissions/permissions';
+import { createPickers } from './pickers/pickers';
 import { haptics } from './runtime/haptics';
 import { readLocale } from './runtime/locale';
 import { createScheduler } from './runtime/scheduler';
+import { createDeviceSettings } from './settings/device-settings';
 import { type AndroidTriggerSource, createTriggerSource } from './sources/create-trigger-source';
 import { createSourceAdapters } from './sources/source-adapters';
 
@@ -27,16 +34,25 @@ export function createAndroidServices(
   checkTaskName: string,
 ): Services & { triggerSource: AndroidTriggerSource } {
   const clock: Clock = { getNowMs: () => Date.now() };
-  const deviceServices = createDeviceServices();
   const settingsModule = requireNativeModule<SettingsModule>('AttuneSettings');
-  const deviceInfo = settingsModule.getDeviceInfo();
+  const permissions = createPermissions(settingsModule);
   const sourceLibraries = { battery: Battery, calendar: Calendar, location: Location };
 
   return {
-    ...deviceServices,
     ...createHomeServices(),
+    backupDirectory: createBackupDirectory(FileSystem),
+    catalogs: createDeviceCatalogs(settingsModule),
     clock,
+    deviceSettings: createDeviceSettings(settingsModule),
+    files: createFiles({
+      native: settingsModule,
+      fileSystem: FileSystem,
+      documentPicker: DocumentPicker,
+      sharing: Sharing,
+    }),
     haptics,
+    permissions,
+    pickers: createPickers(settingsModule),
     scheduler: createScheduler(
       requireNativeModule<RuntimeModule>('AttuneRuntime'),
       BackgroundTask,
@@ -46,10 +62,7 @@ export function createAndroidServices(
     triggerSource: createTriggerSource(
       requireNativeModule<SourcesModule>('AttuneSources'),
       createSourceAdapters(sourceLibraries, clock),
-      {
-        ...deviceServices.permissions,
-        getStatus: (id) => getPermissionStatus(settingsModule, deviceInfo, id),
-      },
+      permissions,
     ),
     createId: randomUUID,
     getLocale: () => readLocale(Localization),

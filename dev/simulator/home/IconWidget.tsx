@@ -15,7 +15,7 @@ export function IconWidget({ snapshot, onOpen }: WidgetProps): ReactElement {
       <Card style={styles.card}>
         <ActiveProfileIcon snapshot={snapshot} />
         <AppText variant="caption" numberOfLines={1}>
-          {snapshot.title}
+          {snapshot.activeProfileId === null ? 'No profile' : snapshot.title}
         </AppText>
       </Card>
     </Touchable>

@@ -1,10 +1,9 @@
 import uniqBy from 'lodash/uniqBy';
 
 import type { CatalogItem, DeviceCatalogs } from '@/ports/device-catalogs';
-import type { PermissionId } from '@/ports/permissions';
 
 import type { NamedItem, SettingsModule } from '../../../modules/attune-device/src/settings-module';
-import { getPermissionStatus } from '../permissions/permission-status';
+import { createStatusReader } from '../permissions/permission-status';
 
 /** Sorts by name. An app with several launcher activities is listed once. */
 function toCatalog(items: NamedItem[], fallbackName: string): CatalogItem[] {
@@ -15,18 +14,16 @@ function toCatalog(items: NamedItem[], fallbackName: string): CatalogItem[] {
 }
 
 export function createDeviceCatalogs(native: SettingsModule): DeviceCatalogs {
-  const deviceInfo = native.getDeviceInfo();
-  const isDenied = async (id: PermissionId): Promise<boolean> =>
-    (await getPermissionStatus(native, deviceInfo, id)) === 'denied';
+  const getStatus = createStatusReader(native);
 
   return {
     listApps: async () => toCatalog(await native.listApps(), 'Unnamed app'),
     async listBluetoothDevices() {
-      if (await isDenied('bluetooth')) return [];
+      if ((await getStatus('bluetooth')) === 'denied') return [];
       return toCatalog(await native.listBluetoothDevices(), 'Unnamed device');
     },
     async listCalendars() {
-      if (await isDenied('calendar')) return [];
+      if ((await getStatus('calendar')) === 'denied') return [];
       return toCatalog(await native.listCalendars(), 'Unnamed calendar');
     },
     getSoundTitle: (uri) => native.getSoundTitle(uri),

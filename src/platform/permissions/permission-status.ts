@@ -1,11 +1,10 @@
 import type { PermissionId, PermissionStatus } from '@/ports/permissions';
 
-import type {
-  DeviceInfo,
-  SettingsModule,
-} from '../../../modules/attune-device/src/settings-module';
+import type { SettingsModule } from '../../../modules/attune-device/src/settings-module';
 import { PERMISSION_DEFINITIONS } from './permission-definitions';
 import { isShizukuReady } from './shizuku';
+
+export type StatusReader = (id: PermissionId) => Promise<PermissionStatus>;
 
 async function isGranted(native: SettingsModule, id: PermissionId): Promise<boolean> {
   const definition = PERMISSION_DEFINITIONS[id];
@@ -21,13 +20,12 @@ async function isGranted(native: SettingsModule, id: PermissionId): Promise<bool
   }
 }
 
-export async function getPermissionStatus(
-  native: SettingsModule,
-  deviceInfo: DeviceInfo,
-  id: PermissionId,
-): Promise<PermissionStatus> {
-  const { minApiLevel = 0, hardware } = PERMISSION_DEFINITIONS[id];
-  const isHardwareMissing = hardware !== undefined && !deviceInfo.hardware.includes(hardware);
-  if (deviceInfo.apiLevel < minApiLevel || isHardwareMissing) return 'notApplicable';
-  return (await isGranted(native, id)) ? 'granted' : 'denied';
+export function createStatusReader(native: SettingsModule): StatusReader {
+  const deviceInfo = native.getDeviceInfo();
+  return async (id) => {
+    const { minApiLevel = 0, hardware } = PERMISSION_DEFINITIONS[id];
+    const isHardwareMissing = hardware !== undefined && !deviceInfo.hardware.includes(hardware);
+    if (deviceInfo.apiLevel < minApiLevel || isHardwareMissing) return 'notApplicable';
+    return (await isGranted(native, id)) ? 'granted' : 'denied';
+  };
 }

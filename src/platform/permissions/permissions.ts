@@ -10,16 +10,21 @@ import type {
   SettingsModule,
 } from '../../../modules/attune-device/src/settings-module';
 import { PERMISSION_DEFINITIONS, POST_NOTIFICATIONS } from './permission-definitions';
-import { getPermissionStatus } from './permission-status';
+import { createStatusReader, type StatusReader } from './permission-status';
 import { listSettingPermissions, listTriggerPermissions } from './required-permissions';
 import { getShizukuState, requestShizuku } from './shizuku';
 
-export function createPermissions(native: SettingsModule): Permissions {
-  const deviceInfo = native.getDeviceInfo();
-  const { apiLevel, packageName } = deviceInfo;
+export interface AndroidPermissions extends Permissions {
+  /** `getStatuses` reads every permission, and waits for Shizuku after a cold start. */
+  getStatus: StatusReader;
+}
+
+export function createPermissions(native: SettingsModule): AndroidPermissions {
+  const { apiLevel, packageName } = native.getDeviceInfo();
+  const getStatus = createStatusReader(native);
 
   async function isDenied(id: PermissionId): Promise<boolean> {
-    return (await getPermissionStatus(native, deviceInfo, id)) === 'denied';
+    return (await getStatus(id)) === 'denied';
   }
 
   /** Opens the first available of `screens`, or else the app's details screen. */
@@ -65,9 +70,10 @@ export function createPermissions(native: SettingsModule): Permissions {
   }
 
   return {
+    getStatus,
     async getStatuses() {
       const entries = await Promise.all(
-        PERMISSION_IDS.map(async (id) => [id, await getPermissionStatus(native, deviceInfo, id)]),
+        PERMISSION_IDS.map(async (id) => [id, await getStatus(id)]),
       );
       return Object.fromEntries(entries) as PermissionStatuses;
     },

@@ -2,13 +2,14 @@ import type { SettingKey } from '@/domain/settings/setting-values';
 import type { DeviceSettings, SettingSupport } from '@/ports/device-settings';
 
 import type { SettingsModule } from '../../../modules/attune-device/src/settings-module';
-import { getPermissionStatus } from '../permissions/permission-status';
+import { createStatusReader } from '../permissions/permission-status';
 import { listSettingPermissions } from '../permissions/required-permissions';
 import { createSettingHandlers } from './setting-handlers';
 import { describeSystemPanel } from './system-panels';
 
 export function createDeviceSettings(native: SettingsModule): DeviceSettings {
   const deviceInfo = native.getDeviceInfo();
+  const getStatus = createStatusReader(native);
   const handlers = createSettingHandlers({ ...deviceInfo, native });
 
   /** Shizuku is left out: without it the owner can still change the setting in a system panel. */
@@ -16,7 +17,7 @@ export function createDeviceSettings(native: SettingsModule): DeviceSettings {
     const statuses = await Promise.all(
       listSettingPermissions(key, deviceInfo.apiLevel)
         .filter((id) => id !== 'shizuku')
-        .map((id) => getPermissionStatus(native, deviceInfo, id)),
+        .map(getStatus),
     );
     return statuses.includes('denied');
   }

@@ -16,6 +16,22 @@ function getActualMode({ ringerMode, storedRingerMode, isDndOn }: RingerState): 
   return ringerMode === 'silent' && storedRingerMode === 'silent' ? 'silent' : 'dnd';
 }
 
+/** The mode for the engine to write back later. It leaves out what would have ended by itself. */
+function getRestorableMode(state: RingerState): RingerMode {
+  const mode = getActualMode(state);
+  // Another's Do Not Disturb would be written back as the app's own, which no schedule ends.
+  if (mode === 'dnd' && state.dndRequest === null) return state.storedRingerMode;
+  // Vibrate that only a volume of 0 caused would outlast the restored volume.
+  return state.isMutedByVolume && !state.isDndOn ? 'ring' : mode;
+}
+
+function isAudioModeSet(mode: AudioRingerMode, state: RingerState): boolean {
+  // A Do Not Disturb that the app only joined is left to end on its own schedule.
+  if (state.dndRequest === 'joined') return state.storedRingerMode === mode;
+  // Silent with Do Not Disturb is written again: `storedRingerMode` can lag behind a volume write.
+  return !state.isDndOn && state.ringerMode === mode;
+}
+
 export function createRingerModeHandler({ native }: Device): SettingHandler<RingerMode> {
   const waitForState = (isExpected: (state: RingerState) => boolean): Promise<boolean> =>
     waitUntil(native, MODE_CHANGE_TIMEOUT_MS, async () =>
@@ -30,11 +46,19 @@ export function createRingerModeHandler({ native }: Device): SettingHandler<Ring
     await waitForState(({ isDndOn }) => !isDndOn);
   }
 
-  async function startDnd(previousMode: RingerMode): Promise<ApplyResult> {
+  async function requestDnd(state: RingerState): Promise<ApplyResult> {
+    const previousMode = getActualMode(state);
+    if (previousMode === 'dnd') {
+      // Below API 35 the app could not end a rule of its own without ending the owner's too.
+      await native.setDndRequest(state.dndRequest ?? 'joined');
+      return 'ok';
+    }
     // Callers that Do Not Disturb allows would stay inaudible in silent mode.
     if (previousMode === 'silent') await endDnd('ring');
     await native.setDndEnabled(true);
-    return toApplyResult(await waitForState(({ isDndOn }) => isDndOn));
+    const isStarted = await waitForState(({ isDndOn }) => isDndOn);
+    await native.setDndRequest('started');
+    return toApplyResult(isStarted);
   }
 
   async function setAudioMode(mode: AudioRingerMode, state: RingerState): Promise<ApplyResult> {
@@ -54,22 +78,15 @@ export function createRingerModeHandler({ native }: Device): SettingHandler<Ring
   }
 
   return {
-    async read() {
-      const state = await native.getRingerState();
-      // Vibrate that only a volume of 0 caused is not a chosen mode. Reporting it would make the
-      // engine write it back after the volume is restored.
-      return state.isMutedByVolume && !state.isDndOn ? 'ring' : getActualMode(state);
-    },
+    read: async () => getRestorableMode(await native.getRingerState()),
 
     async write(mode) {
       await native.setMutedByVolume(false);
       const state = await native.getRingerState();
-      const previousMode = getActualMode(state);
-      // `storedRingerMode` can lag behind a volume write that has just ended silent mode.
-      const isReliable = !(previousMode === 'silent' && state.isDndOn);
-      // This also keeps the app from starting its own rule on top of the owner's on API 35+.
-      if (previousMode === mode && isReliable) return 'ok';
-      return mode === 'dnd' ? startDnd(previousMode) : setAudioMode(mode, state);
+      if (mode === 'dnd') return requestDnd(state);
+      const result = isAudioModeSet(mode, state) ? 'ok' : await setAudioMode(mode, state);
+      await native.setDndRequest(null);
+      return result;
     },
   };
 }

@@ -1,8 +1,8 @@
 import { SOURCE_TYPES, type SourceType } from '@/domain/triggers/source-state';
-import type { PermissionId, Permissions, PermissionStatus } from '@/ports/permissions';
 import type { SourceSupport, TriggerSource } from '@/ports/trigger-source';
 
 import type { SourcesModule } from '../../../modules/attune-device/src/sources-module';
+import type { AndroidPermissions } from '../permissions/permissions';
 import type { SourceAdapters } from './source-adapters';
 import { SourceChannel } from './source-channel';
 
@@ -11,10 +11,10 @@ export interface AndroidTriggerSource extends TriggerSource {
   handleSourceChange(type: SourceType): Promise<void>;
 }
 
-type SourcePermissions = Pick<Permissions, 'listTriggerPermissions' | 'subscribe'> & {
-  /** `Permissions.getStatuses` reads every permission, and waits for Shizuku after a cold start. */
-  getStatus(id: PermissionId): Promise<PermissionStatus>;
-};
+type SourcePermissions = Pick<
+  AndroidPermissions,
+  'getStatus' | 'listTriggerPermissions' | 'subscribe'
+>;
 
 type SourceChannels = { [Type in SourceType]: SourceChannel<Type> };
 

@@ -1,6 +1,7 @@
 import type {
   AudioRingerMode,
   AudioStream,
+  DndRequest,
   SettingsModule,
 } from '../../../modules/attune-device/src/settings-module';
 
@@ -11,6 +12,7 @@ export function createAudioState() {
     ringerMode: 'ring' as AudioRingerMode,
     /** `global` is the system's own switch; `otherRule` is a rule that the app cannot end. */
     dnd: 'off' as 'off' | 'app' | 'global' | 'otherRule',
+    dndRequest: null as DndRequest | null,
     isMediaAllowedInDnd: true,
     isMutedByVolume: false,
     volumes: {
@@ -36,7 +38,9 @@ export function createFakeAudio(state: ReturnType<typeof createAudioState>, apiL
   return {
     getRingerState() {
       if (getRingerMode() === 'ring') state.isMutedByVolume = false;
+      if (state.dnd === 'off') state.dndRequest = null;
       return Promise.resolve({
+        dndRequest: state.dndRequest,
         ringerMode: getRingerMode(),
         storedRingerMode: state.ringerMode,
         isDndOn: state.dnd !== 'off',
@@ -53,6 +57,10 @@ export function createFakeAudio(state: ReturnType<typeof createAudioState>, apiL
     setDndEnabled(isEnabled) {
       const isOutOfScope = state.dnd === 'otherRule' || (state.dnd === 'global' && apiLevel >= 35);
       if (!isOutOfScope) state.dnd = isEnabled ? 'app' : 'off';
+      return Promise.resolve();
+    },
+    setDndRequest(request) {
+      state.dndRequest = request;
       return Promise.resolve();
     },
     setMutedByVolume(isMutedByVolume) {

@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: 'bench/screens.ts' },
     { name: 'screenshots', testMatch: 'screenshots/capture.ts' },
   ],
   webServer: {

@@ -39,6 +39,18 @@ test('a late change says when, and leads to the battery setting', async ({ page,
   await expect.poll(async () => (await app.getState()).deniedPermissions).toEqual([]);
 });
 
+test('with the exemption granted, a late change opens Android’s battery screen', async ({
+  page,
+  app,
+}) => {
+  await app.open({ seed: SAMPLE_SEED });
+  await app.restart({ route, time: '2027-01-11T14:40' });
+
+  await page.getByRole('button', { name: 'Battery setting' }).click();
+
+  await expect.poll(async () => (await app.getState()).openedPanels).toEqual(['battery']);
+});
+
 test('an event that was stopped for looping leads to its form', async ({ page, app }) => {
   await app.open({ route, seed: LOOPING_SEED });
   await startRepeatedly(app);

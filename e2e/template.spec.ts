@@ -52,6 +52,14 @@ test('a template gives the reason for the permission that it needs', async ({ pa
   await expect.poll(() => app.getDeviceValues()).toMatchObject({ ringerMode: 'vibrate' });
 });
 
+test('the car template says that Bluetooth needs a tap without Shizuku', async ({ page, app }) => {
+  await app.open({
+    route: '/template/car',
+    state: { shizuku: 'notInstalled', deniedPermissions: ['bluetooth'] },
+  });
+  await expect(page.getByText('Android will ask you to confirm it with a tap')).toBeVisible();
+});
+
 test('the car template does not accept just any Bluetooth device', async ({ page, app }) => {
   await app.open({ route: '/template/car' });
   await page.getByRole('radio', { name: 'Bluetooth' }).click();

@@ -19,6 +19,17 @@ test.describe('the active-profile card', () => {
     await expect(getCard(page)).toContainText('No active profile');
   });
 
+  test('names a setting that was not applied', async ({ page, app }) => {
+    await app.open({ seed: SAMPLE_SEED, state: { deniedPermissions: ['doNotDisturb'] } });
+    await expect(getCard(page)).toContainText('Ringer mode not applied');
+  });
+
+  test('names the event that a choice paused', async ({ page, app }) => {
+    await app.open({ seed: SAMPLE_SEED });
+    await app.activateProfile('night');
+    await expect(getCard(page)).toContainText('Office hours is paused');
+  });
+
   test('resumes the event that a widget paused', async ({ page, app }) => {
     await app.open({ seed: SAMPLE_SEED });
     await app.activateProfile('night', 'widget');

@@ -27,6 +27,13 @@ const RESTRICTED_PHONE: Scene['state'] = {
 const cardScenes: Scene[] = [
   createMondayScene('card-event', '/', '10:24'),
   { name: 'card-no-profile', seed: { profiles: SAMPLE_SEED.profiles } },
+  { name: 'card-skipped', seed: SAMPLE_SEED, state: RESTRICTED_PHONE },
+  {
+    name: 'card-long-name',
+    seed: { profiles: [{ id: 'long', name: 'Grandparents’ house on alternating weekends 🏡' }] },
+    viewports: ['phone', 'smallPhone'],
+    runSteps: ({ app }) => app.activateProfile('long'),
+  },
   {
     name: 'card-paused',
     seed: FULL_WEEK_SEED,

@@ -5,7 +5,7 @@ import {
   generateForecastPoints,
   type ProfileSpan,
   takeUntilNextChange,
-  toSpans,
+  createSpans,
 } from '@/domain/forecast/forecast';
 import { FORECAST_DAY_COUNT, getDayStartMs } from '@/domain/forecast/timeline';
 import type { SourceStates } from '@/domain/triggers/source-state';
@@ -57,7 +57,7 @@ export function useForecast(range: 'today' | 'week'): Forecast | undefined {
         takeUntilNextChange(generateForecastPoints(data, sources, fromMs, toMs), minEndMs),
         controller.signal,
       );
-      if (points) setForecast({ spans: toSpans(points, toMs), data, sources, fromMs });
+      if (points) setForecast({ spans: createSpans(points, toMs), data, sources, fromMs });
     }
     void updateForecast();
     return () => controller.abort();

@@ -8,13 +8,18 @@ import { formatNames } from './list-text';
 import { formatTime } from './time-text';
 import { formatTriggerCondition, type TriggerTextContext } from './trigger-text';
 
-/** "If connected to Office". */
-export function formatCondition(
+/** "connected to Office and car dock connected". */
+export function formatConditionTriggers(
   { triggers, matchMode }: Condition,
   context: TriggerTextContext,
 ): string {
   const conditions = triggers.map((trigger) => formatTriggerCondition(trigger, context));
-  return `If ${formatNames(conditions, matchMode === 'all' ? 'and' : 'or')}`;
+  return formatNames(conditions, matchMode === 'all' ? 'and' : 'or');
+}
+
+/** "If connected to Office". */
+export function formatCondition(condition: Condition, context: TriggerTextContext): string {
+  return `If ${formatConditionTriggers(condition, context)}`;
 }
 
 /** Why the span begins: "Bedtime starts", or "Office hours started" when that was by `nowMs`. */

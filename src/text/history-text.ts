@@ -13,6 +13,7 @@ import { formatMoment, formatTime, WEEKDAY_NAMES } from './time-text';
 export function formatActivationCause(activation: Activation): string {
   const { cause, source, eventName, profileName, isActive } = activation;
   const choice = `You chose ${isActive ? 'it' : profileName}${formatChoiceOrigin(activation)}`;
+  const isRestored = source === 'undo' && isActive && profileName !== null;
   switch (cause) {
     case 'chosen':
       return choice;
@@ -23,7 +24,7 @@ export function formatActivationCause(activation: Activation): string {
     case 'eventStarted':
       return `${eventName} started`;
     case 'eventEnded':
-      return source === 'undo' ? `${eventName} ended and was undone` : `${eventName} ended`;
+      return isRestored ? `Back on when ${eventName} ended` : `${eventName} ended`;
     case 'eventsResumed':
       return 'You resumed events';
     case 'setupEdited':

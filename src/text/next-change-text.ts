@@ -1,26 +1,41 @@
+import type { AppData } from '@/domain/app-data';
 import { indexById } from '@/domain/collections';
 import type { ProfileSpan } from '@/domain/forecast/forecast';
-import type { Profile } from '@/domain/profiles/profile';
-import type { Locale } from '@/ports/locale';
+import { findNextChange } from '@/domain/forecast/timeline';
 
+import { formatConditionTriggers } from './forecast-text';
 import { formatMoment } from './time-text';
+import type { TriggerTextContext } from './trigger-text';
 
-type NextChangeInput = {
-  nextChange: ProfileSpan | undefined;
-  profiles: readonly Profile[];
-  eventsEnabled: boolean;
-  nowMs: number;
-};
-
-/** "Next: Meeting at 14:00". */
-export function formatNextChange(
-  { nextChange, profiles, eventsEnabled, nowMs }: NextChangeInput,
-  locale: Locale,
+/** "Next: Work at 09:00, if connected to Office". */
+function formatNextChange(
+  { profileId, startMs, activation, condition }: ProfileSpan,
+  { profiles }: AppData,
+  nowMs: number,
+  context: TriggerTextContext,
 ): string {
-  if (!nextChange) return eventsEnabled ? 'No change scheduled this week' : 'Events are off';
-  const { profileId, startMs, activation } = nextChange;
-  const moment = formatMoment(startMs, nowMs, locale);
+  const moment = formatMoment(startMs, nowMs, context.locale);
   const profile = profileId === null ? undefined : indexById(profiles).get(profileId);
-  if (profile) return `Next: ${profile.name} ${moment}`;
-  return `Next: ${activation?.eventName ?? 'the timer'} ends ${moment}`;
+  if (!profile) return `Next: ${activation?.eventName ?? 'the timer'} ends ${moment}`;
+  const conditionText = condition ? `, if ${formatConditionTriggers(condition, context)}` : '';
+  return `Next: ${profile.name} ${moment}${conditionText}`;
+}
+
+/** The next change in `spans`, after a line for the condition that the first span assumes. */
+export function formatOutlook(
+  spans: readonly ProfileSpan[],
+  data: AppData,
+  nowMs: number,
+  context: TriggerTextContext,
+): string {
+  const condition = spans[0]?.condition;
+  const nextChange = findNextChange(spans);
+  const lines = [
+    condition && `On while ${formatConditionTriggers(condition, context)}`,
+    nextChange && formatNextChange(nextChange, data, nowMs, context),
+  ];
+  const idleText = data.appSettings.eventsEnabled
+    ? 'No change scheduled this week'
+    : 'Events are off';
+  return lines.filter(Boolean).join('\n') || idleText;
 }

@@ -44,6 +44,7 @@ export const sizes = {
   tile: { xs: 24, sm: 40, md: 46, lg: 56, xl: 76 },
   toggle: { width: 46, height: 28, thumb: 20 },
   dayBar: { heroHeight: 16, labelWidth: 60, minSpanWidth: 6 },
+  timelineTextMinWidth: 124,
   timeColumn: { hours24: 40, hours12: 64 },
   sheetHandle: { width: 40, height: 4 },
 } as const;

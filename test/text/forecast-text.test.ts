@@ -1,8 +1,8 @@
 import { createForecast } from '@/domain/forecast/forecast';
-import { findNextChange, getTimelineDay } from '@/domain/forecast/timeline';
+import { getTimelineDay } from '@/domain/forecast/timeline';
 import type { SourceStates } from '@/domain/triggers/source-state';
 import { formatAxisHour, formatSpanRange, formatSpanReason } from '@/text/forecast-text';
-import { formatNextChange } from '@/text/next-change-text';
+import { formatOutlook } from '@/text/next-change-text';
 
 import { createSeedData } from '../../dev/fakes/seed-data';
 import {
@@ -14,6 +14,7 @@ import {
 } from '../support/phone';
 
 const locale = { languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 };
+const context = { locale, apps: [], bluetoothDevices: [], calendars: [] };
 const sources: SourceStates = {
   wifi: { status: 'available', reading: createWifiReading('Office') },
 };
@@ -42,7 +43,6 @@ function createSpans(time: string) {
 
 test('each span of a day has a range and a reason', () => {
   const day = getTimelineDay(createSpans('08:00'), getTimeMs('12:00', 1));
-  const context = { locale, apps: [], bluetoothDevices: [], calendars: [] };
   expect(
     day.spans.map((span) => [
       formatSpanRange(span, day, locale),
@@ -58,13 +58,11 @@ test('each span of a day has a range and a reason', () => {
 });
 
 test.each([
-  ['10:00', 'Next: meeting at 14:00'],
-  ['16:00', 'Next: Office hours ends at 17:00'],
-  ['18:00', 'Next: work tomorrow at 09:00'],
-])('at %s the card says "%s"', (time, expectedText) => {
-  const nextChange = findNextChange(createSpans(time));
-  const input = { nextChange, profiles: data.profiles, eventsEnabled: true };
-  expect(formatNextChange({ ...input, nowMs: getTimeMs(time) }, locale)).toBe(expectedText);
+  ['10:00', 'On while connected to Office\nNext: meeting at 14:00'],
+  ['16:00', 'On while connected to Office\nNext: Office hours ends at 17:00'],
+  ['18:00', 'Next: work tomorrow at 09:00, if connected to Office'],
+])('at %s the card says %j', (time, expectedText) => {
+  expect(formatOutlook(createSpans(time), data, getTimeMs(time), context)).toBe(expectedText);
 });
 
 test('the axis follows a 12-hour clock', () => {

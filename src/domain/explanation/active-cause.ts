@@ -4,9 +4,9 @@ import { findLeadingEvent, getActiveProfile } from '../automation-status';
 import { indexById } from '../collections';
 import { findActiveLayer, rankLayers } from '../layers/rank';
 
-/** Why the active profile is active. */
+/** Why the active profile, or no profile, is active. */
 export type ActiveCause = {
-  profileName: string;
+  profileName: string | undefined;
   /** Missing when the log no longer holds it. */
   activation?: Activation;
   /** The running event whose start profile is the active one. */
@@ -24,16 +24,15 @@ function findActivation({ log, runtime, events }: AppData): Activation | undefin
   return activation && { ...activation, eventName: event?.name ?? activation.eventName };
 }
 
-/** Undefined while no profile is active. */
-export function getActiveCause(data: AppData): ActiveCause | undefined {
+export function getActiveCause(data: AppData): ActiveCause {
   const profile = getActiveProfile(data);
-  if (!profile) return undefined;
-
   const activation = findActivation(data);
+  // Deleting the active profile logs no activation, so the last one can be out of date.
+  const isCurrent = profile ? activation?.profileId === profile.id : !activation?.profileName;
   const activeLayer = findActiveLayer(rankLayers(data.runtime.layers, indexById(data.events)));
   return {
-    profileName: profile.name,
-    activation: activation?.profileId === profile.id ? activation : undefined,
+    profileName: profile?.name,
+    activation: isCurrent ? activation : undefined,
     leadingEventName: findLeadingEvent(data)?.name,
     untilMs: activeLayer?.kind === 'timed' ? Date.parse(activeLayer.endAt) : undefined,
   };

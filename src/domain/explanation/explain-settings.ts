@@ -10,7 +10,7 @@ import { listSettingClaims, type SettingClaim, type SettingOrigin } from './sett
 const LEVEL_TOLERANCE_PCT = 10;
 
 export type ExplainedSetting = SettingWrite & {
-  /** The other values that lower layers ask for, highest first. */
+  /** The other values that lower layers set, highest first, once for each profile. */
   outrankedClaims: SettingClaim[];
   /** What the device has instead, when that was changed by hand or by an event that has ended. */
   deviceValue?: SettingValue;
@@ -63,7 +63,7 @@ export function explainSettings(data: AppData, deviceValues: SettingValues): Set
       ...write,
       outrankedClaims: uniqBy(
         lowerClaims.filter(({ value }) => value !== claim.value),
-        (lower) => getOriginId(lower.origin),
+        ({ origin: { profile }, value }) => `${profile?.id} ${value}`,
       ),
       deviceValue: findDifferingValue(write, deviceValues),
     });

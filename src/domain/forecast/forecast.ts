@@ -63,7 +63,7 @@ export function* takeUntilNextChange(
 }
 
 /** Joins each point that activates nothing to the span before it. The last span ends at `toMs`. */
-export function toSpans(points: Iterable<ForecastPoint>, toMs: number): ProfileSpan[] {
+export function createSpans(points: Iterable<ForecastPoint>, toMs: number): ProfileSpan[] {
   const spans: ProfileSpan[] = [];
   for (const point of points) {
     const lastSpan = spans.at(-1);
@@ -85,5 +85,5 @@ export function createForecast(
   fromMs: number,
   toMs: number,
 ): ProfileSpan[] {
-  return toSpans(generateForecastPoints(data, sources, fromMs, toMs), toMs);
+  return createSpans(generateForecastPoints(data, sources, fromMs, toMs), toMs);
 }

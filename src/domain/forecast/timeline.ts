@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Activation } from '../activation-log';
 import type { Interval } from '../triggers/intervals';
-import { type ForecastPoint, type ProfileSpan, toSpans } from './forecast';
+import { type ForecastPoint, type ProfileSpan, createSpans } from './forecast';
 
 export const FORECAST_DAY_COUNT = 7;
 const MAX_DRAWN_SPAN_COUNT = 48;
@@ -37,7 +37,7 @@ export function createTimeline(log: readonly Activation[], forecast: ProfileSpan
     .sort((first, second) => first.startMs - second.startMs);
   const unloggedPoint: ForecastPoint = { startMs: -Infinity, profileId: null };
 
-  return toSpans([unloggedPoint, ...loggedPoints, ...forecast], lastSpan.endMs).filter(
+  return createSpans([unloggedPoint, ...loggedPoints, ...forecast], lastSpan.endMs).filter(
     ({ startMs, endMs }) => endMs > Math.max(startMs, dayStartMs),
   );
 }

@@ -11,8 +11,8 @@ import {
 } from '../settings/setting-values';
 import type { Trigger } from '../triggers/trigger';
 import { type CheckedEvent, createCheckedEvent } from './checked-event';
-import { createRivalIndex, type RivalIndex } from './outranking';
-import type { IsSupported } from './start-problems';
+import { createCompetitorIndex, type CompetitorIndex } from './outranking';
+import type { SupportPredicate } from './start-problems';
 import { listBlockers } from './trigger-blockers';
 
 export type TriggerNeed = { event: AutomationEvent; trigger: Trigger; setting: SettingWrite };
@@ -20,10 +20,10 @@ export type TriggerNeed = { event: AutomationEvent; trigger: Trigger; setting: S
 /** Indexes of a setup, so that checking one event or profile does not scan all others. */
 export type CheckContext = {
   profiles: readonly Profile[];
-  isSupported: IsSupported;
+  isSupported: SupportPredicate;
   /** The enabled events. */
   checkedEvents: CheckedEvent[];
-  rivalIndex: RivalIndex;
+  competitorIndex: CompetitorIndex;
   /** For each setting, the events that change it and do not undo the change. */
   lastingWriters: ReadonlyMap<SettingKey, { eventId: string; profileId: string | null }[]>;
   /** For each setting, the triggers that one of its values blocks. */
@@ -41,7 +41,7 @@ export function listTriggerNeeds({ event, requiredTriggers }: CheckedEvent): Tri
 
 export function createCheckContext(
   { profiles, events, triggers }: Setup,
-  isSupported: IsSupported,
+  isSupported: SupportPredicate,
 ): CheckContext {
   const triggersByEventId = groupByKey(triggers, ({ eventId }) => eventId);
   const checkedEvents = events
@@ -68,7 +68,7 @@ export function createCheckContext(
     profiles,
     isSupported,
     checkedEvents,
-    rivalIndex: createRivalIndex(checkedEvents),
+    competitorIndex: createCompetitorIndex(checkedEvents),
     lastingWriters: groupByKey(lastingWrites, ({ key }) => key),
     needsByKey: groupByKey(startableEvents.flatMap(listTriggerNeeds), ({ setting }) => setting.key),
     profileWrites: groupByKey(profileWrites, ({ key }) => key),

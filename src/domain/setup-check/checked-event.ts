@@ -7,7 +7,7 @@ import type { StartProblem } from './finding';
 import {
   findStartProblem,
   getEventSchedule,
-  type IsSupported,
+  type SupportPredicate,
   needsEveryTrigger,
 } from './start-problems';
 import { getHourMask, getTriggerKey, type WeeklySchedule } from './weekly-schedule';
@@ -38,7 +38,7 @@ export function createCheckedEvent(
   event: AutomationEvent,
   allTriggers: readonly Trigger[],
   profiles: readonly Profile[],
-  isSupported: IsSupported,
+  isSupported: SupportPredicate,
 ): CheckedEvent {
   const triggers = allTriggers.filter(({ enabled }) => enabled);
   const schedule = getEventSchedule(event, triggers);

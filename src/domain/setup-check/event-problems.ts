@@ -6,7 +6,7 @@ import type { EventProblem } from './finding';
 import { findPermanentWinner } from './outranking';
 
 /** Without undo, "when Wi-Fi is on, switch it off" is a deliberate rule and does not loop. */
-export function isSelfDefeating({ event, trigger }: TriggerNeed): boolean {
+export function blocksOwnEvent({ event, trigger }: TriggerNeed): boolean {
   return trigger.type !== 'radio' || event.undoPrevious;
 }
 
@@ -32,7 +32,7 @@ export function findEventProblem(
   const profile = event.startProfileId && indexById(context.profiles).get(event.startProfileId);
   if (!profile) return event.endProfileId || event.soundUri ? undefined : { type: 'noEffect' };
 
-  const winner = findPermanentWinner(checked, context.rivalIndex);
+  const winner = findPermanentWinner(checked, context.competitorIndex);
   if (winner) {
     const { name: winnerName, priority: winnerPriority } = winner.event;
     return { type: 'outranked', winnerName, winnerPriority };
@@ -44,7 +44,7 @@ export function findEventProblem(
   );
   if (need) {
     const blocked = { setting: need.setting, triggerType: need.trigger.type };
-    return isSelfDefeating(need)
+    return blocksOwnEvent(need)
       ? { type: 'blocksOwnTrigger', profileName: profile.name, ...blocked }
       : undefined;
   }

@@ -3,53 +3,55 @@ import type { CheckedEvent } from './checked-event';
 import { containsSchedule } from './weekly-schedule';
 
 /** Events by their first condition, highest priority first. `undefined` keys those with none. */
-export type RivalIndex = ReadonlyMap<string | undefined, CheckedEvent[]>;
+export type CompetitorIndex = ReadonlyMap<string | undefined, CheckedEvent[]>;
 
-export function createRivalIndex(checkedEvents: readonly CheckedEvent[]): RivalIndex {
-  const rivals = checkedEvents
+export function createCompetitorIndex(checkedEvents: readonly CheckedEvent[]): CompetitorIndex {
+  const competitors = checkedEvents
     .filter(({ event, startProblem }) => event.startProfileId !== null && !startProblem)
     .sort((first, second) => second.event.priority - first.event.priority);
-  return groupByKey(rivals, ({ conditionKeys }) => conditionKeys[0]);
+  return groupByKey(competitors, ({ conditionKeys }) => conditionKeys[0]);
 }
 
-function runsThroughout(rival: CheckedEvent, checked: CheckedEvent): boolean {
+function runsThroughout(competitor: CheckedEvent, checked: CheckedEvent): boolean {
   return (
-    rival.event.delaySec <= checked.event.delaySec &&
-    rival.event.endDelaySec >= checked.event.endDelaySec &&
-    // Otherwise a manual choice would pause the rival alone.
-    (rival.event.ignoreManual || !checked.event.ignoreManual) &&
-    rival.conditionKeys.every((key) => checked.conditionKeys.includes(key)) &&
-    containsSchedule(rival.schedule, checked.schedule)
+    competitor.event.delaySec <= checked.event.delaySec &&
+    competitor.event.endDelaySec >= checked.event.endDelaySec &&
+    // Otherwise a manual choice would pause the competitor alone.
+    (competitor.event.ignoreManual || !checked.event.ignoreManual) &&
+    competitor.conditionKeys.every((key) => checked.conditionKeys.includes(key)) &&
+    containsSchedule(competitor.schedule, checked.schedule)
   );
 }
 
 /** At equal priority the later start wins, so the list order decides only for equal starts. */
-function ranksHigher(rival: CheckedEvent, checked: CheckedEvent): boolean {
-  if (rival.event.priority !== checked.event.priority) {
-    return rival.event.priority > checked.event.priority;
+function ranksHigher(competitor: CheckedEvent, checked: CheckedEvent): boolean {
+  if (competitor.event.priority !== checked.event.priority) {
+    return competitor.event.priority > checked.event.priority;
   }
-  return rival.event.manualOrder < checked.event.manualOrder && runsThroughout(checked, rival);
+  return (
+    competitor.event.manualOrder < checked.event.manualOrder && runsThroughout(checked, competitor)
+  );
 }
 
 /** An event that runs whenever `checked` does, ranks higher, and overrides all of its settings. */
 export function findPermanentWinner(
   checked: CheckedEvent,
-  rivalIndex: RivalIndex,
+  competitorIndex: CompetitorIndex,
 ): CheckedEvent | undefined {
   const { event, conditionKeys, hourMask, settingKeys } = checked;
   if (event.startProfileId === null) return undefined;
 
   for (const conditionKey of [undefined, ...conditionKeys]) {
-    for (const rival of rivalIndex.get(conditionKey) ?? []) {
-      if (rival.event.priority < event.priority) break;
-      if ((rival.hourMask & hourMask) !== hourMask) continue;
+    for (const competitor of competitorIndex.get(conditionKey) ?? []) {
+      if (competitor.event.priority < event.priority) break;
+      if ((competitor.hourMask & hourMask) !== hourMask) continue;
       const isWinner =
-        rival.event.id !== event.id &&
-        rival.event.startProfileId !== event.startProfileId &&
-        runsThroughout(rival, checked) &&
-        ranksHigher(rival, checked) &&
-        settingKeys.every((key) => rival.settingKeys.includes(key));
-      if (isWinner) return rival;
+        competitor.event.id !== event.id &&
+        competitor.event.startProfileId !== event.startProfileId &&
+        runsThroughout(competitor, checked) &&
+        ranksHigher(competitor, checked) &&
+        settingKeys.every((key) => competitor.settingKeys.includes(key));
+      if (isWinner) return competitor;
     }
   }
   return undefined;

@@ -2,7 +2,7 @@ import type { ProfileDraft } from '../profiles/profile';
 import { getEffectiveSettings } from '../profiles/source-chain';
 import { listWrites, type SettingWrite } from '../settings/setting-values';
 import type { CheckContext, TriggerNeed } from './check-context';
-import { isSelfDefeating } from './event-problems';
+import { blocksOwnEvent } from './event-problems';
 import type { ProfileProblem } from './finding';
 
 /** Whether an undo or another profile restores what `profileId` switches off. */
@@ -25,7 +25,7 @@ function findBlockedNeed(
   const needs = context.needsByKey.get(write.key) ?? [];
   const isBlocked = ({ setting }: TriggerNeed): boolean => setting.value === write.value;
   const ownNeed = needs.find(
-    (need) => need.event.startProfileId === profileId && isBlocked(need) && isSelfDefeating(need),
+    (need) => need.event.startProfileId === profileId && isBlocked(need) && blocksOwnEvent(need),
   );
   if (ownNeed) return ownNeed;
 

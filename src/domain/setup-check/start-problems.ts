@@ -10,7 +10,7 @@ import {
   WHOLE_WEEK,
 } from './weekly-schedule';
 
-export type IsSupported = (type: TriggerType) => boolean;
+export type SupportPredicate = (type: TriggerType) => boolean;
 
 /** Whether the event cannot match unless each of its enabled `triggers` does. */
 export function needsEveryTrigger(event: AutomationEvent, triggers: readonly Trigger[]): boolean {
@@ -33,7 +33,7 @@ export function getEventSchedule(
 export function findStartProblem(
   event: AutomationEvent,
   triggers: readonly Trigger[],
-  isSupported: IsSupported,
+  isSupported: SupportPredicate,
 ): StartProblem | undefined {
   if (triggers.length === 0) return { type: 'noTriggers' };
 

@@ -14,6 +14,7 @@ export type TemplateId = (typeof TEMPLATE_IDS)[number];
 export type TemplateVariant = { trigger: Trigger; settings: ProfileSettings };
 
 type Template = Pick<ProfileDraft, 'icon' | 'color'> & {
+  /** Distinct for each template, so that the order of their starts never decides a conflict. */
   priority: number;
   /** The first is the default. */
   variants: [TemplateVariant, ...TemplateVariant[]];
@@ -42,7 +43,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   car: {
     icon: 'car',
     color: ORANGE,
-    priority: 1,
+    priority: 3,
     variants: [
       createVariant(
         'accessory',
@@ -56,7 +57,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   night: {
     icon: 'moon',
     color: VIOLET,
-    priority: 0,
+    priority: 2,
     variants: [
       createVariant(
         'time',
@@ -68,7 +69,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   meetings: {
     icon: 'people',
     color: PINK,
-    priority: 2,
+    priority: 4,
     variants: [createVariant('calendar', {}, { ringerMode: 'silent' })],
   },
   battery: {
@@ -81,8 +82,8 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   },
 };
 
-/** An empty list would match any Bluetooth device, and turn the volume up in headphones too. */
-export function isCarUnchosen({ trigger }: TemplateVariant): boolean {
+/** Such a car trigger would raise the volume in Bluetooth headphones too. */
+export function matchesAnyDevice({ trigger }: TemplateVariant): boolean {
   return trigger.type === 'bluetooth' && trigger.params.addresses.length === 0;
 }
 

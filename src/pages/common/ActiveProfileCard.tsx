@@ -3,37 +3,36 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { ProfileIcon } from '@/components/ProfileIcon';
 import { Touchable } from '@/components/Touchable';
-import { canResumeEvents, getActiveProfile } from '@/domain/automation-status';
+import { canResumeEvents } from '@/domain/automation-status';
 import { getActiveCause } from '@/domain/explanation/active-cause';
 import { useApp } from '@/hooks/useApp';
 import { useEngineState } from '@/hooks/useEngineState';
 import { useLocale } from '@/hooks/useLocale';
 import { useTodayMs } from '@/hooks/useTodayMs';
-import { formatActiveCause } from '@/text/cause-text';
-import { NO_ACTIVE_PROFILE } from '@/text/status-text';
-import { type Palette, radii, spacing, useTheme, useThemedStyles } from '@/theme';
+import { formatActiveCause, formatPausedEvents, formatSkippedSummary } from '@/text/cause-text';
+import { type Palette, radii, spacing, useThemedStyles } from '@/theme';
 
+import { ActiveProfileHeader } from './ActiveProfileHeader';
 import { TodayOutlook } from './TodayOutlook';
-
-const MAX_TITLE_LENGTH = 10;
 
 /** `opensWhy` is false on the Why screen itself. */
 export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): ReactElement {
-  const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { engine } = useApp();
   const locale = useLocale();
   const todayMs = useTodayMs();
-  const profile = useEngineState(({ data }) => getActiveProfile(data));
   const canResume = useEngineState(({ data }) => canResumeEvents(data));
-  const cause = useEngineState(({ data }) =>
+  const causeText = useEngineState(({ data }) =>
     formatActiveCause(getActiveCause(data), todayMs, locale),
   );
-  const name = profile?.name ?? NO_ACTIVE_PROFILE;
+  const pausedText = useEngineState(({ data }) => formatPausedEvents(data.events));
+  const skippedText = useEngineState(({ data }) =>
+    formatSkippedSummary(data.runtime.skippedSettings),
+  );
 
   return (
     <View
@@ -41,7 +40,7 @@ export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): 
       aria-label="Active profile"
       style={[styles.card, !opensWhy && styles.surface]}
     >
-      {/* It lies behind the content, so that the buttons are not nested in it. */}
+      {/* A sibling behind the content, so that the buttons are not nested in it. */}
       {opensWhy && (
         <Touchable
           aria-label="See why"
@@ -49,36 +48,18 @@ export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): 
           style={[StyleSheet.absoluteFill, styles.surface]}
         />
       )}
-      <View style={styles.header}>
-        <View style={styles.identity}>
-          <ProfileIcon
-            icon={profile?.icon ?? 'options'}
-            color={profile?.color ?? colors.heroTrack}
-            size="lg"
-          />
-          <View accessible style={styles.text}>
-            {profile && (
-              <AppText variant="secondary" tone="onHeroSecondary">
-                Active now
-              </AppText>
-            )}
-            <AppText
-              variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-              tone="onHero"
-              numberOfLines={2}
-            >
-              {name}
-            </AppText>
-          </View>
-        </View>
-        <Button label="Switch" size="compact" onPress={() => router.navigate('/activator')} />
-      </View>
-      <View style={styles.cause}>
-        <AppText tone="onHero" style={styles.text}>
-          {cause}
+      <ActiveProfileHeader />
+      <View style={styles.row}>
+        <AppText tone="onHero" style={styles.cause}>
+          {pausedText ? `${causeText}\n${pausedText}` : causeText}
         </AppText>
         {opensWhy && <Icon name="chevron-forward" size="sm" tone="onHeroSecondary" />}
       </View>
+      {opensWhy && skippedText !== undefined && (
+        <View style={styles.row}>
+          <Badge label={skippedText} tone="warning" icon="warning" />
+        </View>
+      )}
       <TodayOutlook />
       {canResume && (
         <Button
@@ -96,23 +77,6 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     card: { gap: spacing.gap, padding: spacing.lg },
     surface: { borderRadius: radii.hero, backgroundColor: colors.hero },
-    // "Switch" wraps below a name that would otherwise break inside a word.
-    header: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'flex-end',
-      alignItems: 'center',
-      gap: spacing.sm,
-      pointerEvents: 'box-none',
-    },
-    identity: {
-      flexGrow: 1,
-      flexShrink: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      pointerEvents: 'none',
-    },
-    cause: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'none' },
-    text: { flexGrow: 1, flexShrink: 1 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'none' },
+    cause: { flex: 1 },
   });

@@ -3,29 +3,43 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { indexById } from '@/domain/collections';
-import { createTimeline, findNextChange, getTimelineDay } from '@/domain/forecast/timeline';
+import type { ProfileSpan } from '@/domain/forecast/forecast';
+import { createTimeline, getTimelineDay } from '@/domain/forecast/timeline';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useEngineState } from '@/hooks/useEngineState';
 import { useForecast } from '@/hooks/useForecast';
 import { useLocale } from '@/hooks/useLocale';
 import { useTodayMs } from '@/hooks/useTodayMs';
-import { formatNextChange } from '@/text/next-change-text';
+import { formatOutlook } from '@/text/next-change-text';
+import type { TriggerTextContext } from '@/text/trigger-text';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { DayBar } from './DayBar';
 
+/** Loads only the catalogs that the conditions of `spans` refer to; listing the apps is slow. */
+function useConditionTextContext(spans: readonly ProfileSpan[]): TriggerTextContext {
+  const triggers = spans.flatMap(({ condition }) => condition?.triggers ?? []);
+  const hasApps = triggers.some(({ params }) => 'appIds' in params);
+  const hasDevices = triggers.some(({ type }) => type === 'bluetooth');
+  return {
+    locale: useLocale(),
+    apps: useCatalog('apps', hasApps),
+    bluetoothDevices: useCatalog('bluetoothDevices', hasDevices),
+    calendars: undefined,
+  };
+}
+
 /** The lower part of the active-profile card: today's profiles and the next change. */
 export function TodayOutlook(): ReactElement {
   const { colors } = useTheme();
-  const locale = useLocale();
   const todayMs = useTodayMs();
   const forecast = useForecast('today');
   const log = useEngineState(({ data }) => data.log);
   const profiles = useEngineState(({ data }) => data.profiles);
-  const eventsEnabled = useEngineState(({ data }) => data.appSettings.eventsEnabled);
 
   const spans = forecast?.spans ?? [];
+  const textContext = useConditionTextContext(spans);
   const day = getTimelineDay(createTimeline(log, spans), todayMs);
-  const nextChange = findNextChange(spans);
 
   return (
     <View style={styles.outlook}>
@@ -41,9 +55,7 @@ export function TodayOutlook(): ReactElement {
         }}
       />
       <AppText variant="secondary" tone="onHeroSecondary">
-        {forecast
-          ? formatNextChange({ nextChange, profiles, eventsEnabled, nowMs: todayMs }, locale)
-          : 'Looking ahead…'}
+        {forecast ? formatOutlook(spans, forecast.data, todayMs, textContext) : 'Looking ahead…'}
       </AppText>
     </View>
   );

@@ -96,5 +96,14 @@ test('a cause from an earlier day names the day', async () => {
 test('after the active profile is deleted there is no cause', async () => {
   const phone = await runUntil('10:00', OFFICE);
   await phone.engine.deleteProfile('work');
-  expect(getTexts(phone)[1]).toBe('No active profile');
+  expect(getTexts(phone)).toEqual([
+    'Switch to a profile, or let an event do it',
+    'No active profile',
+  ]);
+});
+
+test('an undo that leaves no profile names the event that ended', async () => {
+  const phone = await startPhone({ events: [OFFICE], appSettings: { activeProfileId: null } });
+  await phone.advanceClock(getTimeMs('18:00'));
+  expect(getTexts(phone)[0]).toBe('Since Office ended at 17:00');
 });

@@ -47,6 +47,13 @@ test('a setting names its event and each value that it outranks', async () => {
   });
 });
 
+test('an outranked profile is named once, although two layers hold it', async () => {
+  const phone = await startPhone({
+    events: [createRunningEvent('At home', 'home'), createRunningEvent('Office', 'work', 2)],
+  });
+  expect(explainSetting(phone, 'ringerMode')?.note).toBe('Outranks Ring from home (At home)');
+});
+
 test('a setting that the active profile lacks comes from the lower event', async () => {
   const phone = await startPhone({
     events: [createRunningEvent('Battery', 'saver'), createRunningEvent('Meetings', 'meeting', 2)],

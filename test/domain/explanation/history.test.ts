@@ -28,7 +28,7 @@ test('entries are grouped by day, newest first', async () => {
   await phone.advanceClock(getTimeMs('10:00', 1));
   expect(listTitlesByDay(phone)).toEqual([
     ['work: Office started'],
-    ['home: Office ended and was undone', 'work: Office started'],
+    ['home: Back on when Office ended', 'work: Office started'],
   ]);
 });
 

@@ -12,8 +12,8 @@ const DAY = createWindow('09:00', '17:00');
 const LUNCH = createWindow('12:00', '13:00');
 const EVENING = createWindow('18:00', '20:00');
 
-function createRival(priority: number) {
-  return createEvent([DAY], { id: 'rival', priority, startProfileId: 'meeting' });
+function createCompetitor(priority: number) {
+  return createEvent([DAY], { id: 'competitor', priority, startProfileId: 'meeting' });
 }
 
 function getEventFix(event: EventSeed, otherEvents: EventSeed[] = []) {
@@ -36,14 +36,14 @@ test.each<[string, EventSeed, EventSeed[]]>([
   ['a profile that stays on', createEvent([DAY], { undoPrevious: false }), []],
   ['a delay longer than the window', createEvent([LUNCH], { delaySec: 7200 }), []],
   ['times that never overlap', createEvent([DAY, EVENING]), []],
-  ['an event that never wins', createEvent([LUNCH]), [createRival(2)]],
+  ['an event that never wins', createEvent([LUNCH]), [createCompetitor(2)]],
 ])('the fix for %s leaves no finding', (_title, event, otherEvents) => {
   const fix = getEventFix(event, otherEvents)!;
   expect(listProblems([{ ...event, [fix.field]: fix.value }, ...otherEvents])).toEqual([]);
 });
 
 test('there is no fix when the winner has the highest priority', () => {
-  expect(getEventFix(createEvent([LUNCH]), [createRival(5)])).toBeUndefined();
+  expect(getEventFix(createEvent([LUNCH]), [createCompetitor(5)])).toBeUndefined();
 });
 
 test('the fix for a blocked trigger removes only the blocking setting', () => {

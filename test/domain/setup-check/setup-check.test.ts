@@ -16,15 +16,15 @@ test('the sample setup has no findings', () => {
 });
 
 describe('an event that never wins', () => {
-  const createRival = (fields: Partial<EventSeed> = {}) =>
-    createEvent([DAY], { id: 'rival', priority: 1, startProfileId: 'meeting', ...fields });
+  const createCompetitor = (fields: Partial<EventSeed> = {}) =>
+    createEvent([DAY], { id: 'competitor', priority: 1, startProfileId: 'meeting', ...fields });
 
   test('is reported when a higher event covers its time', () => {
-    expect(listProblems([createEvent([LUNCH]), createRival()])).toEqual(['event outranked']);
+    expect(listProblems([createEvent([LUNCH]), createCompetitor()])).toEqual(['event outranked']);
   });
 
   test('is reported when an earlier event of equal priority has the same triggers', () => {
-    const events = [createRival({ priority: 0 }), createEvent([DAY])];
+    const events = [createCompetitor({ priority: 0 }), createEvent([DAY])];
     expect(listProblems(events)).toEqual(['event outranked']);
   });
 
@@ -35,11 +35,13 @@ describe('an event that never wins', () => {
     ['changes other settings', { startProfileId: 'saver' }],
     ['is stopped', { state: 'stopped' }],
   ])('is not reported when the other event %s', (_title, fields) => {
-    expect(listProblems([createRival(fields), createEvent([LUNCH])])).toEqual([]);
+    expect(listProblems([createCompetitor(fields), createEvent([LUNCH])])).toEqual([]);
   });
 
   test('is not reported when it alone ignores a manual choice', () => {
-    expect(listProblems([createEvent([LUNCH], { ignoreManual: true }), createRival()])).toEqual([]);
+    expect(
+      listProblems([createEvent([LUNCH], { ignoreManual: true }), createCompetitor()]),
+    ).toEqual([]);
   });
 });
 

@@ -9,7 +9,7 @@ import {
 import { TEMPLATE_TEXTS } from '@/text/template-text';
 
 import type { FakePhone } from '../../../dev/fakes/fake-phone';
-import { getData, getDeviceValues, getTimeMs, startPhone } from '../../support/phone';
+import { createWindow, getData, getDeviceValues, getTimeMs, startPhone } from '../../support/phone';
 
 function startEmptyPhone() {
   return startPhone({ profiles: [], appSettings: { activeProfileId: null } });
@@ -38,6 +38,19 @@ test('quiet at work vibrates during office hours only', async () => {
   expect(getDeviceValues(phone).ringerMode).toBe('vibrate');
   await phone.advanceClock(getTimeMs('17:00'));
   expect(getDeviceValues(phone).ringerMode).toBe('ring');
+});
+
+test('an event with the default priority that starts at night does not end do not disturb', async () => {
+  const arrival = {
+    id: 'arrival',
+    startProfileId: 'home',
+    triggers: [createWindow('23:00', '08:00')],
+  };
+  const phone = await startPhone({ events: [arrival] });
+  await saveTemplate(phone, 'night');
+
+  await phone.advanceClock(getTimeMs('23:30'));
+  expect(getDeviceValues(phone).ringerMode).toBe('dnd');
 });
 
 test('saving one form twice creates one profile', async () => {

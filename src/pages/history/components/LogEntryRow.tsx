@@ -5,13 +5,12 @@ import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import type { LogEntry } from '@/domain/activation-log';
 import { indexById } from '@/domain/collections';
 import { useEngineState } from '@/hooks/useEngineState';
 import { useLocale } from '@/hooks/useLocale';
 import { ProfileTile } from '@/pages/common/ProfileTile';
-import { TimeLabel } from '@/pages/common/TimeLabel';
+import { TimelineRow } from '@/pages/common/TimelineRow';
 import { formatLogEntry, formatSkippedSetting } from '@/text/history-text';
 import { formatTime } from '@/text/time-text';
 import { type Palette, radii, sizes, spacing, useThemedStyles } from '@/theme';
@@ -25,15 +24,11 @@ export function LogEntryRow({ entry, isFirst, isLast }: LogEntryRowProps): React
   const profile = useEngineState(({ data }) =>
     entry.profileId === null ? undefined : indexById(data.profiles).get(entry.profileId),
   );
-  const leading = (
-    <>
-      <TimeLabel>{formatTime(Date.parse(entry.at), locale)}</TimeLabel>
-      {entry.isActive ? (
-        <ProfileTile profile={profile} />
-      ) : (
-        <IconTile icon="layers" tone="secondary" />
-      )}
-    </>
+  const time = formatTime(Date.parse(entry.at), locale);
+  const icon = entry.isActive ? (
+    <ProfileTile profile={profile} />
+  ) : (
+    <IconTile icon="layers" tone="secondary" />
   );
 
   return (
@@ -43,7 +38,7 @@ export function LogEntryRow({ entry, isFirst, isLast }: LogEntryRowProps): React
       style={[styles.row, isFirst && styles.first, isLast && styles.last]}
     >
       {!isFirst && <Divider isInset />}
-      <ListRow {...formatLogEntry(entry)} leading={leading} />
+      <TimelineRow {...formatLogEntry(entry)} time={time} icon={icon} />
       {entry.skippedSettings.length > 0 && (
         <View style={styles.skippedList}>
           {entry.skippedSettings.map((skipped) => (

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
+import { showError } from '@/components/toast';
 import type { Notice } from '@/domain/activation-log';
 import { indexById } from '@/domain/collections';
+import { useApp } from '@/hooks/useApp';
 import { useEngineState } from '@/hooks/useEngineState';
 import { useLocale } from '@/hooks/useLocale';
 import { useGrantPermissions } from '@/pages/common/useGrantPermissions';
@@ -12,6 +14,7 @@ import { formatNotice } from '@/text/history-text';
 import { spacing } from '@/theme';
 
 export function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
+  const { permissions } = useApp().services;
   const locale = useLocale();
   const grantPermissions = useGrantPermissions();
   const stoppedEventId = useEngineState(({ data }) =>
@@ -22,9 +25,10 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
   );
 
   function openBatterySetting(): void {
-    // Android shows no prompt for an exemption that it has granted; Settings shows its state.
+    // Android shows no prompt for an exemption that it has already granted.
     if (isBatteryRestricted) void grantPermissions(['batteryExemption']);
-    else router.push('/settings');
+    else
+      permissions.openBatteryScreen().catch(() => showError('Could not open Android’s settings'));
   }
 
   const actions = [

@@ -5,7 +5,7 @@ import { showMessage } from '@/components/toast';
 import { flattenSettings, getSettingKeys } from '@/domain/settings/setting-values';
 import {
   createTemplateDrafts,
-  isCarUnchosen,
+  matchesAnyDevice,
   type TemplateId,
   TEMPLATES,
   type TemplateVariant,
@@ -14,6 +14,7 @@ import { findParamErrors, type ParamErrors } from '@/domain/triggers/param-error
 import { getState } from '@/engine/store';
 import { useAccess } from '@/hooks/useAccess';
 import { useApp } from '@/hooks/useApp';
+import { getEditError } from '@/pages/common/getEditError';
 import { useBackgroundAccessPrompt } from '@/pages/common/useBackgroundAccessPrompt';
 import { useLeaveGuard } from '@/pages/common/useLeaveGuard';
 import { usePermissionPrompt } from '@/pages/common/usePermissionPrompt';
@@ -61,18 +62,17 @@ export function useTemplateForm(templateId: TemplateId): TemplateForm {
   /** Resolves to the error to show, if there is one. */
   async function createSetup(): Promise<string | undefined> {
     if (!isEmpty(paramErrors)) return Object.values(paramErrors)[0];
-    if (isCarUnchosen(variant)) return 'Choose your car’s Bluetooth device';
+    if (matchesAnyDevice(variant)) return 'Choose your car’s Bluetooth device';
 
     // Access comes first, because the event can start as soon as it is saved.
     await requestPermissions(listNeededPermissions());
     const input = { ...variant, ...ids, ...TEMPLATE_TEXTS[templateId] };
     const { profile, event } = createTemplateDrafts(templateId, input, getState(engine.store).data);
-    const result = await engine.saveProfileWithEvent(profile, event);
-    if (result.status === 'rejected') return result.message;
-    if (result.status === 'notStored') return 'Could not save';
+    const editError = getEditError(await engine.saveProfileWithEvent(profile, event));
+    if (editError) return editError;
 
     await background.requestBackgroundAccess(event.id);
-    showMessage(`${event.name} will switch to ${profile.name}`);
+    showMessage(`Added ${profile.name} and its event, ${event.name}`);
     closeWithoutAsking();
     return undefined;
   }

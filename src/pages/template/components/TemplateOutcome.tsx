@@ -7,17 +7,18 @@ import { ProfileIcon } from '@/components/ProfileIcon';
 import type { ProfileSettings } from '@/domain/settings/profile-settings';
 import { flattenSettings, listWrites } from '@/domain/settings/setting-values';
 import { type TemplateId, TEMPLATES } from '@/domain/templates/templates';
+import type { Access } from '@/engine/access';
 import { useAccess } from '@/hooks/useAccess';
 import { SettingValueRow } from '@/pages/common/SettingValueRow';
-import type { SettingSupport } from '@/ports/device-settings';
 import { SETTING_DISPLAY_ORDER, SKIP_REASON_LABELS } from '@/text/setting-text';
 import { TEMPLATE_TEXTS } from '@/text/template-text';
 
 /** A missing permission needs no note, because saving asks for it. */
-const SUPPORT_NOTES: Partial<Record<SettingSupport, string>> = {
-  unsupported: SKIP_REASON_LABELS.unsupported,
-  requiresUserAction: 'Android will ask you to confirm it with a tap',
-};
+function formatAccessNote({ support, missingPermissions }: Access): string | undefined {
+  if (support === 'unsupported') return SKIP_REASON_LABELS.unsupported;
+  const needsTap = support === 'requiresUserAction' || missingPermissions.includes('shizuku');
+  return needsTap ? 'Android will ask you to confirm it with a tap' : undefined;
+}
 
 type TemplateOutcomeProps = { templateId: TemplateId; settings: ProfileSettings };
 
@@ -39,7 +40,7 @@ export function TemplateOutcome({ templateId, settings }: TemplateOutcomeProps):
         <SettingValueRow
           key={write.key}
           write={write}
-          description={SUPPORT_NOTES[getSettingAccess(write.key).support]}
+          description={formatAccessNote(getSettingAccess(write.key))}
         />
       ))}
     </CardList>

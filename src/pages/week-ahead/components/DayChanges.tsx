@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { CardList } from '@/components/CardList';
-import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { TimelineDay } from '@/domain/forecast/timeline';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { ProfileTile } from '@/pages/common/ProfileTile';
-import { TimeLabel } from '@/pages/common/TimeLabel';
+import { TimelineRow } from '@/pages/common/TimelineRow';
 import { formatDay, formatTime } from '@/text/time-text';
 
 import { createSpanView, type SpanView, type SpanViewContext } from '../business/span-view';
@@ -35,16 +34,12 @@ export function DayChanges({ day, context, onOpenSpan }: DayChangesProps): React
           const view = createSpanView(span, day, context);
           const startMs = Math.max(span.startMs, day.startMs);
           return (
-            <ListRow
+            <TimelineRow
               key={startMs}
               title={view.title}
               subtitle={view.reason}
-              leading={
-                <>
-                  <TimeLabel>{startMs <= nowMs ? 'Now' : formatTime(startMs, locale)}</TimeLabel>
-                  <ProfileTile profile={view.profile} />
-                </>
-              }
+              time={startMs <= nowMs ? 'Now' : formatTime(startMs, locale)}
+              icon={<ProfileTile profile={view.profile} />}
               onPress={() => onOpenSpan(view)}
             />
           );

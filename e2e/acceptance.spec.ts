@@ -17,7 +17,7 @@ import {
 } from './support/editor-actions';
 import { expect, test } from './support/fixtures';
 import { importFile } from './support/import-export-actions';
-import { chooseMode, chooseOption, fillProfileName, pressSave } from './support/profile-actions';
+import { chooseMode, chooseOption, fillName, pressSave } from './support/form-actions';
 import { chooseRadio, openSimulator, pressButton, showLauncher } from './support/simulator-page';
 
 const THIS_MORNING: TriggerSeed = {
@@ -59,7 +59,7 @@ test('acceptance 2: a new profile appears in the list and in the Activator', asy
 }) => {
   await app.open();
   await pressButton(page, 'Create profile');
-  await fillProfileName(page, 'Work');
+  await fillName(page, 'Work');
   await chooseMode(page, 'Ringer mode', 'Vibrate');
   await pressSave(page);
 

@@ -3,15 +3,14 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_SEED } from '../dev/sample-data';
 import type { AppDriver } from './support/app-driver';
 import {
-  chooseOption,
   chooseTriggerType,
   confirmTrigger,
-  getButton,
   getTriggerForm,
   getTriggerRow,
   openTrigger,
   saveEvent,
 } from './support/event-actions';
+import { chooseOption, getButton } from './support/form-actions';
 import { expect, test } from './support/fixtures';
 
 const NEW_EVENT = { route: '/new-event' };

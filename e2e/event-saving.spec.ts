@@ -1,5 +1,6 @@
 import { SAMPLE_SEED } from '../dev/sample-data';
-import { fillEventName, getButton, saveEvent } from './support/event-actions';
+import { saveEvent } from './support/event-actions';
+import { fillName, getButton } from './support/form-actions';
 import { expect, test } from './support/fixtures';
 
 const NEW_EVENT = { route: '/new-event' };
@@ -10,7 +11,7 @@ const LOW_BATTERY = {
 
 test('a double tap on Save creates one event, enabled and with undo on', async ({ page, app }) => {
   await app.open(NEW_EVENT);
-  await fillEventName(page, 'Gym');
+  await fillName(page, 'Gym');
   await getButton(page, 'Save').dblclick();
 
   await expect(getButton(page, 'Open navigation panel')).toBeVisible();
@@ -21,7 +22,7 @@ test('a double tap on Save creates one event, enabled and with undo on', async (
 
 test('a blank name blocks saving and gets the focus', async ({ page, app }) => {
   await app.open(NEW_EVENT);
-  await fillEventName(page, '  ');
+  await fillName(page, '  ');
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('Enter a name')).toBeVisible();
@@ -32,7 +33,7 @@ test('a blank name blocks saving and gets the focus', async ({ page, app }) => {
 test('a failed write keeps the edit, and saving again stores one event', async ({ page, app }) => {
   await app.open(NEW_EVENT);
   await app.changeState({ storageFailure: 'write' });
-  await fillEventName(page, 'Gym');
+  await fillName(page, 'Gym');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Could not save' })).toBeVisible();
 
@@ -51,7 +52,7 @@ test('the first event asks for background access, and is saved when that is decl
     ...NEW_EVENT,
     state: { deniedPermissions: ['batteryExemption', 'exactAlarms'] },
   });
-  await fillEventName(page, 'Gym');
+  await fillName(page, 'Gym');
   await getButton(page, 'Save').click();
   await expect(page.getByText('Keeps Android from pausing your events')).toBeVisible();
   await getButton(page, 'Not now').click();
@@ -66,7 +67,7 @@ test('a later event does not ask for background access again', async ({ page, ap
     seed: SAMPLE_SEED,
     state: { deniedPermissions: ['exactAlarms'] },
   });
-  await fillEventName(page, 'Gym');
+  await fillName(page, 'Gym');
   await saveEvent(page);
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -74,7 +75,7 @@ test('a later event does not ask for background access again', async ({ page, ap
 
 test('saving keeps an event stopped that the list stopped meanwhile', async ({ page, app }) => {
   await app.open({ ...LOW_BATTERY, viewport: 'tablet' });
-  await fillEventName(page, 'Nearly empty');
+  await fillName(page, 'Nearly empty');
   await page.getByRole('switch', { name: 'Enable Low battery' }).click();
   await expect(page.getByRole('switch', { name: 'Event enabled' })).not.toBeChecked();
   await saveEvent(page);
@@ -110,7 +111,7 @@ test('leaving an unchanged form does not ask', async ({ page, app }) => {
 
 test('the menu deletes a changed event without asking about the changes', async ({ page, app }) => {
   await app.open(LOW_BATTERY);
-  await fillEventName(page, 'Nearly empty');
+  await fillName(page, 'Nearly empty');
   await getButton(page, 'More options').click();
   await getButton(page, 'Delete').click();
   await getButton(page.getByRole('dialog', { name: 'Delete “Low battery”?' }), 'Delete').click();

@@ -10,7 +10,7 @@ import {
   importFile,
   pickImportFile,
 } from './support/import-export-actions';
-import { pressSave } from './support/profile-actions';
+import { pressSave } from './support/form-actions';
 
 const route = '/import-export';
 const seed: Seed = { profiles: [{ id: 'Work' }, { id: 'Home' }] };

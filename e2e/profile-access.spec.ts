@@ -1,6 +1,6 @@
 import { SAMPLE_PROFILES } from '../dev/sample-data';
 import { expect, test } from './support/fixtures';
-import { chooseMode, expandGroup, getFormRow } from './support/profile-actions';
+import { chooseMode, expandGroup, getFormRow } from './support/form-actions';
 
 const seed = { profiles: SAMPLE_PROFILES };
 

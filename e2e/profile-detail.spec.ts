@@ -8,10 +8,10 @@ import {
   chooseMode,
   chooseOption,
   expandGroup,
-  fillProfileName,
+  fillName,
   getFormRow,
   pressSave,
-} from './support/profile-actions';
+} from './support/form-actions';
 
 const seed = { profiles: SAMPLE_PROFILES };
 
@@ -22,7 +22,7 @@ async function getProfile(app: AppDriver, name: string) {
 test('Save stores the name, the appearance and the Activator choice', async ({ page, app }) => {
   await app.open({ route: '/new-profile' });
 
-  await fillProfileName(page, 'Gym');
+  await fillName(page, 'Gym');
   await page.getByRole('switch', { name: 'Show in Activator' }).click();
   await page.getByRole('button', { name: 'Icon & colour' }).click();
   await page.getByRole('radio', { name: 'Orange' }).click();
@@ -42,7 +42,7 @@ test('Save stores the name, the appearance and the Activator choice', async ({ p
 test('a new profile gets an unused colour', async ({ page, app }) => {
   await app.open({ seed, route: '/new-profile' });
 
-  await fillProfileName(page, 'Gym');
+  await fillName(page, 'Gym');
   await pressSave(page);
 
   await expect.poll(() => getProfile(app, 'Gym')).toMatchObject({ color: PROFILE_COLORS[6] });
@@ -56,7 +56,7 @@ for (const [name, message] of [
     await app.open({ route: '/new-profile' });
     await chooseMode(page, 'Ringer mode', 'Silent');
 
-    await fillProfileName(page, name);
+    await fillName(page, name);
     await pressSave(page);
 
     await expect(page.getByText(message)).toBeVisible();
@@ -82,7 +82,7 @@ test('a sixth ancestor is refused', async ({ page, app }) => {
     sourceProfileId: ids[index - 1] ?? null,
   }));
   await app.open({ seed: { profiles }, route: '/new-profile' });
-  await fillProfileName(page, 'G');
+  await fillName(page, 'G');
 
   await chooseOption(page, 'Source profile', 'F');
 
@@ -149,7 +149,7 @@ test('the setup check follows the unsaved values', async ({ page, app }) => {
 
 test('a double tap on Save creates one profile', async ({ page, app }) => {
   await app.open({ route: '/new-profile' });
-  await fillProfileName(page, 'Gym');
+  await fillName(page, 'Gym');
 
   await page.getByRole('button', { name: 'Save' }).evaluate((button: HTMLElement) => {
     button.click();
@@ -162,7 +162,7 @@ test('a double tap on Save creates one profile', async ({ page, app }) => {
 
 test('a failed write keeps the edit, and a second Save stores it once', async ({ page, app }) => {
   await app.open({ route: '/new-profile' });
-  await fillProfileName(page, 'Gym');
+  await fillName(page, 'Gym');
   await app.changeState({ storageFailure: 'write' });
 
   await pressSave(page);
@@ -178,7 +178,7 @@ test('a failed write keeps the edit, and a second Save stores it once', async ({
 test('leaving a changed form asks first', async ({ page, app }) => {
   await app.open({ seed });
   await openRow(page, 'Night');
-  await fillProfileName(page, 'Sleep');
+  await fillName(page, 'Sleep');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
@@ -206,7 +206,7 @@ test('a route to a deleted profile shows the not-found state', async ({ page, ap
 test('deleting from the menu closes a changed form without asking', async ({ page, app }) => {
   await app.open({ seed });
   await openRow(page, 'Night');
-  await fillProfileName(page, 'Sleep');
+  await fillName(page, 'Sleep');
 
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();

@@ -11,7 +11,7 @@ import {
   expandGroup,
   getFormRow,
   pressSave,
-} from './support/profile-actions';
+} from './support/form-actions';
 
 const SOUND_URI = 'content://media/internal/audio/media/3';
 const IMAGE_URI = 'file:///wallpapers/coast.jpg';

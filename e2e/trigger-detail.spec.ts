@@ -3,11 +3,11 @@ import {
   chooseCatalogItem,
   chooseTriggerType,
   confirmTrigger,
-  getButton,
   getTriggerForm,
   getTriggerRow,
   openTrigger,
 } from './support/event-actions';
+import { getButton } from './support/form-actions';
 import { expect, test } from './support/fixtures';
 
 const NEW_EVENT = { route: '/new-event' };

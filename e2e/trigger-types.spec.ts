@@ -6,14 +6,12 @@ import { SAMPLE_PROFILES } from '../dev/sample-data';
 import type { AppDriver } from './support/app-driver';
 import {
   chooseCatalogItem,
-  chooseOption,
   chooseTriggerType,
   confirmTrigger,
-  fillEventName,
-  getButton,
   getTriggerRow,
   saveEvent,
 } from './support/event-actions';
+import { chooseOption, fillName, getButton } from './support/form-actions';
 import { expect, test } from './support/fixtures';
 
 type TriggerCase = {
@@ -158,7 +156,7 @@ for (const type of TRIGGER_TYPES) {
   }) => {
     const { fillForm, title, makeMatch } = CASES[type];
     await app.open({ seed: { profiles: SAMPLE_PROFILES }, route: '/new-event' });
-    await fillEventName(page, 'Quiet');
+    await fillName(page, 'Quiet');
     const form = await chooseTriggerType(page, type);
     await fillForm({ page, app, form });
     await confirmTrigger(form);

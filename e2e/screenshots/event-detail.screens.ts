@@ -2,13 +2,8 @@ import { TRIGGER_TYPES, type TriggerType } from '@/domain/triggers/trigger';
 
 import type { Seed } from '../../dev/fakes/seed-data';
 import { SAMPLE_EVENTS, SAMPLE_PROFILES, SAMPLE_SEED } from '../../dev/sample-data';
-import {
-  chooseOption,
-  chooseTriggerType,
-  fillEventName,
-  getButton,
-  openTrigger,
-} from '../support/event-actions';
+import { chooseTriggerType, openTrigger } from '../support/event-actions';
+import { chooseOption, fillName, getButton } from '../support/form-actions';
 import type { Scene } from '../support/scenes';
 
 const SEED: Seed = {
@@ -80,7 +75,7 @@ export const scenes: Scene[] = [
     name: 'event-save-failed',
     async runSteps({ page, app }) {
       await app.changeState({ storageFailure: 'write' });
-      await fillEventName(page, 'Gym');
+      await fillName(page, 'Gym');
       await getButton(page, 'Save').click();
     },
   },

@@ -6,10 +6,10 @@ import {
   chooseMode,
   chooseOption,
   expandGroup,
-  fillProfileName,
+  fillName,
   getFormRow,
   pressSave,
-} from '../support/profile-actions';
+} from '../support/form-actions';
 import type { Scene } from '../support/scenes';
 
 const seed = SAMPLE_SEED;
@@ -94,7 +94,7 @@ export const scenes: Scene[] = [
     route: '/profile/work',
     viewports: ['phone', 'smallPhone', 'tablet'],
     async runSteps({ page }) {
-      await fillProfileName(page, '');
+      await fillName(page, '');
       await chooseOption(page, 'Source profile', 'Meeting');
       await pressSave(page);
     },
@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
     route: '/profile/work',
     async runSteps({ page, app }) {
       await app.changeState({ storageFailure: 'write' });
-      await fillProfileName(page, 'Office');
+      await fillName(page, 'Office');
       await pressSave(page);
     },
   },

@@ -3,9 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TriggerType } from '@/domain/triggers/trigger';
 import { TRIGGER_TYPE_TEXTS } from '@/text/trigger-text';
 
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton, getFormRow, pressSave } from './form-actions';
 
 export function getTriggerForm(page: Page, type: TriggerType): Locator {
   return page.getByRole('dialog', { name: `${TRIGGER_TYPE_TEXTS[type].label} trigger` });
@@ -37,32 +35,20 @@ export async function confirmTrigger(form: Locator): Promise<void> {
   await expect(form).toBeHidden();
 }
 
-/** Opens the row named `label`, and picks the option or preset `optionName` in its sheet. */
-export async function chooseOption(page: Page, label: string, optionName: string): Promise<void> {
-  await getButton(page, new RegExp(`^${label},`)).click();
-  const sheet = page.getByRole('dialog', { name: label, exact: true });
-  await sheet.getByRole('radio', { name: optionName, exact: true }).click();
-  await expect(sheet).toBeHidden();
-}
-
 export async function chooseCatalogItem(
   page: Page,
   label: string,
   itemName: string,
 ): Promise<void> {
-  await getButton(page, new RegExp(`^${label},`)).click();
+  await getFormRow(page, label).click();
   const sheet = page.getByRole('dialog', { name: label, exact: true });
   await sheet.getByRole('checkbox', { name: itemName, exact: true }).click();
   await getButton(sheet, 'Done').click();
   await expect(sheet).toBeHidden();
 }
 
-export async function fillEventName(page: Page, name: string): Promise<void> {
-  await page.getByLabel('Name', { exact: true }).fill(name);
-}
-
 /** Saves the event form, and waits until it has closed. */
 export async function saveEvent(page: Page): Promise<void> {
-  await getButton(page, 'Save').click();
+  await pressSave(page);
   await expect(getButton(page, 'Add trigger')).toBeHidden();
 }

@@ -1,8 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
 /** A row or a group header, whose accessible name is its label followed by its value. */
 export function getFormRow(page: Page, label: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`^${label}, `) });
+  return getButton(page, new RegExp(`^${label}, `));
 }
 
 export async function expandGroup(page: Page, title: string): Promise<void> {
@@ -10,10 +14,10 @@ export async function expandGroup(page: Page, title: string): Promise<void> {
   if ((await header.getAttribute('aria-expanded')) === 'false') await header.click();
 }
 
-/** Opens the sheet of the row named `label` and picks one of its options. */
+/** Opens the sheet of the row named `label` and picks one of its options or presets. */
 export async function chooseOption(page: Page, label: string, option: string): Promise<void> {
   await getFormRow(page, label).click();
-  const sheet = page.getByRole('dialog', { name: label });
+  const sheet = page.getByRole('dialog', { name: label, exact: true });
   await sheet.getByRole('radio', { name: option, exact: true }).click();
   await sheet.waitFor({ state: 'detached' });
 }
@@ -22,10 +26,10 @@ export async function chooseMode(page: Page, label: string, option: string): Pro
   await page.getByRole('combobox', { name: label }).selectOption({ label: option });
 }
 
-export function fillProfileName(page: Page, name: string): Promise<void> {
+export function fillName(page: Page, name: string): Promise<void> {
   return page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
 }
 
 export function pressSave(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Save', exact: true }).click();
+  return getButton(page, 'Save').click();
 }

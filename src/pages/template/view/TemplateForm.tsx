@@ -9,12 +9,12 @@ import { type TemplateId, TEMPLATES } from '@/domain/templates/templates';
 import { useEngineState } from '@/hooks/useEngineState';
 import { EventsOffBanner } from '@/pages/common/EventsOffBanner';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
-import { TriggerParamsFields } from '@/pages/trigger-detail';
 import { TEMPLATE_TEXTS } from '@/text/template-text';
 import { TRIGGER_TYPE_TEXTS } from '@/text/trigger-text';
 import { spacing } from '@/theme';
 
 import { useTemplateForm } from '../business/useTemplateForm';
+import { TemplateFields } from '../components/TemplateFields';
 import { TemplateOutcome } from '../components/TemplateOutcome';
 
 export function TemplateForm({ templateId }: { templateId: TemplateId }): ReactElement {
@@ -47,7 +47,7 @@ export function TemplateForm({ templateId }: { templateId: TemplateId }): ReactE
           onChange={(index) => changeVariant(variants[index] ?? variant)}
         />
       )}
-      <TriggerParamsFields
+      <TemplateFields
         key={variant.trigger.type}
         trigger={variant.trigger}
         errors={form.paramErrors}

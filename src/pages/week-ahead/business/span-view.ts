@@ -37,7 +37,9 @@ export function createSpanView(
   const title =
     profile?.name ?? activation?.profileName ?? (isUnlogged ? 'Not in history' : NO_ACTIVE_PROFILE);
   const period = `${formatDay(day.startMs, nowMs, locale)}, ${formatSpanRange(span, day, locale)}`;
-  const reason = formatSpanReason(span, day, nowMs, textContext);
+  const reason = isUnlogged
+    ? 'Attune has no record of this time'
+    : formatSpanReason(span, day, nowMs, textContext);
   return {
     profile,
     title,

@@ -32,7 +32,7 @@ export function SpanSheet({ view, onClose }: SpanSheetProps): ReactElement {
       title={view?.title ?? ''}
       subtitle={view?.period}
     >
-      <AppText>{view?.reason || 'No event changes the profile in this time.'}</AppText>
+      <AppText>{view?.reason || 'No event changes the profile in this time'}</AppText>
       {(profile ?? event) && (
         <CardList>
           {profile && (

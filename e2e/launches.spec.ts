@@ -4,6 +4,7 @@ import type { LaunchTarget } from '@/domain/app-settings';
 
 import type { Seed } from '../dev/fakes/seed-data';
 import { SAMPLE_PROFILES } from '../dev/sample-data';
+import type { AppDriver } from './support/app-driver';
 import { chooseRowAction, getActivator, openActivator } from './support/editor-actions';
 import { expect, test } from './support/fixtures';
 
@@ -14,6 +15,11 @@ function createSeed(target: LaunchTarget): Seed {
 
 const getAppLayer = (page: Page) => page.getByTestId('app-layer');
 const getEditorTitle = (page: Page) => page.getByRole('heading', { name: 'Profiles' });
+
+async function launchOverAnotherApp(app: AppDriver) {
+  await app.changeState({ isWindowInFront: false });
+  await app.launchFrom('widget');
+}
 
 async function pickNight(page: Page) {
   await getActivator(page).getByRole('button', { name: 'Night' }).click();
@@ -44,7 +50,7 @@ test('the tile opens the Activator whatever the targets are', async ({ page, app
 test('a warm launch draws nothing behind the Activator', async ({ page, app }) => {
   await app.open({ seed: createSeed('activator') });
   await expect(getEditorTitle(page)).toBeVisible();
-  await app.launchFrom('notif');
+  await launchOverAnotherApp(app);
   await expect(getActivator(page)).toBeVisible();
   await expect(getAppLayer(page)).toHaveCSS('opacity', '0');
 });
@@ -55,7 +61,7 @@ test('a dialog that was open in the app is not drawn behind the Activator', asyn
 }) => {
   await app.open({ seed: createSeed('activator') });
   await chooseRowAction(page, 'Work', 'Delete');
-  await app.launchFrom('notif');
+  await launchOverAnotherApp(app);
   const dialogContent = page.getByText('Delete “Work”?');
   await expect
     .poll(() => dialogContent.evaluate((node) => node.checkVisibility({ opacityProperty: true })))
@@ -83,10 +89,30 @@ test('closing the Activator inside the app stays in the app', async ({ page, app
   expect((await app.getState()).isWindowInFront).toBe(true);
 });
 
+test('closing an Activator that the tile opened over Attune stays in the app', async ({
+  page,
+  app,
+}) => {
+  await app.open({ seed: createSeed('editor'), route: '/profile/home' });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Cottage');
+  await app.launchFrom('tile');
+  await pickNight(page);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Cottage');
+  expect((await app.getState()).isWindowInFront).toBe(true);
+});
+
+test('the tile over a standalone Activator leaves it standalone', async ({ page, app }) => {
+  await app.open({ seed: createSeed('activator'), origin: 'widget' });
+  await expect(getActivator(page)).toBeVisible();
+  await app.launchFrom('tile');
+  await pickNight(page);
+  await expect.poll(async () => (await app.getState()).isWindowInFront).toBe(false);
+});
+
 test('an open form keeps its edits through the standalone Activator', async ({ page, app }) => {
   await app.open({ seed: createSeed('activator'), route: '/profile/home' });
   await page.getByRole('textbox', { name: 'Name' }).fill('Cottage');
-  await app.launchFrom('widget');
+  await launchOverAnotherApp(app);
   await pickNight(page);
   await expect.poll(async () => (await app.getState()).isWindowInFront).toBe(false);
   await app.launchFrom(null);
@@ -118,3 +144,14 @@ for (const [theme, systemScheme, canvasColor] of [
     await expect(getAppLayer(page)).toHaveCSS('background-color', canvasColor);
   });
 }
+
+test("Android's dialogs get the stored theme", async ({ app }) => {
+  await app.open({ seed: { appSettings: { theme: 'dark' } } });
+  await expect.poll(async () => (await app.getState()).windowTheme).toBe('dark');
+});
+
+test("Android's dialogs follow a change of the theme", async ({ page, app }) => {
+  await app.open({ seed: { appSettings: { theme: 'dark' } }, route: '/settings' });
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await expect.poll(async () => (await app.getState()).windowTheme).toBe('light');
+});

@@ -1,4 +1,4 @@
-import { useSegments } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { waitFor } from 'xstate';
@@ -40,10 +40,11 @@ export function useWindowContent(): WindowControl {
     appWindow.moveToBack().catch(() => replaceContent('none', 'app'));
   }
 
-  const showLaunchTarget = useEffectEvent((origin: LaunchOrigin | null) => {
+  const showLaunchTarget = useEffectEvent((origin: LaunchOrigin | null, wasInFront: boolean) => {
     if (origin === null) return replaceContent('loading', 'app');
     const { launchTargets } = getState(engine.store).data.appSettings;
     if (origin !== 'tile' && launchTargets[origin] === 'editor') return openEditor();
+    if (wasInFront && content === 'app') return router.navigate('/activator');
     if (segment === 'activator') returnToEditor();
     setContent('activator');
   });
@@ -52,8 +53,8 @@ export function useWindowContent(): WindowControl {
     void engine.start();
     // `start` resolves only after its device writes; the launch targets are known earlier.
     const loading = waitFor(engine.store, ({ context }) => context.isLoaded);
-    const handleLaunch = (origin: LaunchOrigin | null): void =>
-      void loading.then(() => showLaunchTarget(origin));
+    const handleLaunch = (origin: LaunchOrigin | null, wasInFront = false): void =>
+      void loading.then(() => showLaunchTarget(origin, wasInFront));
 
     const unsubscribe = appWindow.subscribeToLaunches(handleLaunch);
     appWindow.takeLaunchOrigin().then(handleLaunch, () => handleLaunch(null));

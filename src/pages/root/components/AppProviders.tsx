@@ -1,8 +1,9 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { UiProviders } from '@/components/UiProviders';
+import { useApp } from '@/hooks/useApp';
 import { useEngineState } from '@/hooks/useEngineState';
 import { ThemeProvider } from '@/theme';
 
@@ -13,9 +14,13 @@ const NAVIGATION_THEMES = {
 };
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  const { appWindow } = useApp().services;
   const theme = useEngineState(({ data }) => data.appSettings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
+
+  useEffect(() => appWindow.setTheme(theme), [appWindow, theme]);
+
   return (
     <ThemeProvider scheme={scheme}>
       <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>

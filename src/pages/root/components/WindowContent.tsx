@@ -6,7 +6,7 @@ import { useWindowContent } from '../business/useWindowContent';
 import { AppLayer } from './AppLayer';
 import { LaunchIndicator } from './LaunchIndicator';
 
-/** Opened from outside, the Activator is not a route: it leaves the navigation state untouched. */
+/** Opened over another app, the Activator is not a route: it leaves the navigation state untouched. */
 export function WindowContent(): ReactElement {
   const { content, openEditor, closeWindow } = useWindowContent();
   return (

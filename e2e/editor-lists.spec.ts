@@ -41,6 +41,18 @@ test.describe('profile list', () => {
     expect(await getRows(page).count()).toBeLessThan(60);
   });
 
+  test('leads to the event list while there is no event', async ({ page, app }) => {
+    await app.open({ seed: { profiles: [{ id: 'Work' }] } });
+    await page.getByRole('button', { name: 'Make it automatic' }).click();
+    await expect(page.getByText('No events yet')).toBeVisible();
+  });
+
+  test('drops the link to the event list once an event exists', async ({ page, app }) => {
+    await app.open({ seed: SAMPLE_SEED });
+    await expect(getRow(page, 'Saver')).toBeVisible();
+    await expect(page.getByText('Make it automatic')).toBeHidden();
+  });
+
   test('the add button offers a blank profile', async ({ page, app }) => {
     await app.open({ seed: SAMPLE_SEED });
     await page.getByRole('button', { name: 'Add profile' }).click();

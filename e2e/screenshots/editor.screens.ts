@@ -29,8 +29,33 @@ const CORRUPT_SETUP = {
 
 const clickButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
+const DIALOG_SCENES: Scene[] = [
+  {
+    name: 'editor-add',
+    seed: SAMPLE_SEED,
+    runSteps: ({ page }) => clickButton(page, 'Add profile'),
+  },
+  { name: 'editor-menu', seed: SAMPLE_SEED, runSteps: ({ page }) => openRowMenu(page, 'Work') },
+  {
+    name: 'editor-delete-profile',
+    seed: SAMPLE_SEED,
+    runSteps: ({ page }) => chooseRowAction(page, 'Work', 'Delete'),
+  },
+  {
+    name: 'editor-delete-event',
+    seed: createEventListSeed(),
+    runSteps: ({ page }) => chooseRowAction(page, 'Office hours', 'Delete'),
+  },
+  {
+    name: 'editor-storage-restore',
+    ...CORRUPT_SETUP,
+    runSteps: ({ page }) => clickButton(page, 'Restore backup'),
+  },
+];
+
 export const scenes: Scene[] = [
   { name: 'editor-no-profiles' },
+  { name: 'editor-first-profile', seed: { profiles: SAMPLE_PROFILES.slice(0, 1) } },
   { name: 'editor-no-events', seed: { appSettings: { editorView: 'events' } } },
   {
     name: 'editor-profiles',
@@ -86,31 +111,15 @@ export const scenes: Scene[] = [
     seed: createEventListSeed(),
     runSteps: ({ page }) => openPanel(page),
   },
-  {
-    name: 'editor-add',
-    seed: SAMPLE_SEED,
-    runSteps: ({ page }) => clickButton(page, 'Add profile'),
-  },
-  { name: 'editor-menu', seed: SAMPLE_SEED, runSteps: ({ page }) => openRowMenu(page, 'Work') },
-  {
-    name: 'editor-delete-profile',
-    seed: SAMPLE_SEED,
-    runSteps: ({ page }) => chooseRowAction(page, 'Work', 'Delete'),
-  },
-  {
-    name: 'editor-delete-event',
-    seed: createEventListSeed(),
-    runSteps: ({ page }) => chooseRowAction(page, 'Office hours', 'Delete'),
-  },
   { name: 'editor-storage-corrupt-setup', ...CORRUPT_SETUP },
-  {
-    name: 'editor-storage-restore',
-    ...CORRUPT_SETUP,
-    runSteps: ({ page }) => clickButton(page, 'Restore backup'),
-  },
   { name: 'editor-storage-corrupt-state', seed: SAMPLE_SEED, storage: { 'attune.log': '{oops' } },
   { name: 'editor-storage-read-failed', state: { storageFailure: 'read' } },
   { name: 'editor-storage-newer-version', storage: { 'attune.schemaVersion': '99' } },
   { name: 'editor-storage-write-failed', seed: SAMPLE_SEED, state: { storageFailure: 'write' } },
+  // Crossing the breakpoint closes a list's dialogs, so each layout opens them itself.
+  ...DIALOG_SCENES.flatMap((scene): Scene[] => [
+    { ...scene, viewports: ['phone'] },
+    { ...scene, name: `${scene.name}-wide`, viewports: ['tablet'] },
+  ]),
   { name: 'editor-not-found', route: '/nowhere' },
 ];

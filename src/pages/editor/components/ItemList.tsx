@@ -14,6 +14,8 @@ type ItemListProps = {
   /** Omitted when the list's order is not the manual one. */
   moveCommand?: MoveCommand;
   header: ReactElement;
+  /** Shown below the rows, if there are any. */
+  footer?: ReactElement;
   emptyState: ReactElement;
 };
 
@@ -28,6 +30,7 @@ export function ItemList({
   renderRow,
   moveCommand,
   header,
+  footer,
   emptyState,
 }: ItemListProps): ReactElement {
   // The drag animation measures cells, so rows carry the gap as their own margin.
@@ -48,6 +51,7 @@ export function ItemList({
       panGesture={panGesture}
       windowSize={5}
       ListHeaderComponent={header}
+      ListFooterComponent={rowCount > 0 ? footer : undefined}
       ListEmptyComponent={emptyState}
       contentContainerStyle={contentStyle}
     />

@@ -12,6 +12,7 @@ import { useItemMenu } from '../business/useItemMenu';
 import { useItemRoutes } from '../business/useItemRoutes';
 import { usePreference } from '../business/usePreference';
 import { FilteredEmptyState } from './FilteredEmptyState';
+import { FirstEventHint } from './FirstEventHint';
 import { FirstItemState } from './FirstItemState';
 import { ItemList } from './ItemList';
 import { ListHeader } from './ListHeader';
@@ -45,6 +46,7 @@ export function ProfileList(): ReactElement {
         ids={ids}
         moveCommand={(id, targetId) => engine.moveProfile(id, targetId)}
         header={<ListHeader>{hasProfiles && <ActiveProfileCard />}</ListHeader>}
+        footer={<FirstEventHint />}
         emptyState={emptyState}
         renderRow={(id, position) => (
           <ProfileRow

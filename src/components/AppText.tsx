@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typography, useTheme, type Tone } from '@/theme';
+import { getMaxFontScale, typography, useTheme, type TextVariant, type Tone } from '@/theme';
 
-type AppTextProps = TextProps & { variant?: keyof typeof typography; tone?: Tone };
+type AppTextProps = TextProps & { variant?: TextVariant; tone?: Tone };
 
 export function AppText({
   variant = 'body',
@@ -14,6 +14,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[styles.text, typography[variant], { color: colors.text[tone] }, style]}
     />

@@ -51,7 +51,7 @@ export function ConfirmDialog({
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.group}>
+          <ScrollView persistentScrollbar contentContainerStyle={styles.group}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>

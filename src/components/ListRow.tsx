@@ -5,6 +5,7 @@ import { spacing, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ReflowRow } from './ReflowRow';
 import { Row, type RowProps } from './Row';
 
 type ListRowProps = RowProps & {
@@ -28,21 +29,25 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   return (
     <Row {...rowProps}>
-      {leading}
-      <View style={styles.text}>
-        <AppText variant="rowTitle" tone={rowProps.isDisabled ? 'secondary' : 'primary'}>
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="secondary" tone={subtitleTone}>
-            {subtitle}
+      <ReflowRow>
+        {leading}
+        <View style={styles.text}>
+          <AppText variant="rowTitle" tone={rowProps.isDisabled ? 'secondary' : 'primary'}>
+            {title}
           </AppText>
-        )}
-      </View>
-      {accessory}
+          {!!subtitle && (
+            <AppText variant="secondary" tone={subtitleTone}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {accessory}
+      </ReflowRow>
       {hasChevron && <Icon name="chevron-forward" size="sm" tone="secondary" />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: spacing.xxs } });
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xxs },
+});

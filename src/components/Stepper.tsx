@@ -5,6 +5,7 @@ import { radii, spacing, useThemedStyles, type Palette } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ReflowRow } from './ReflowRow';
 import { Row } from './Row';
 import { RowLabel, type RowLabelProps } from './RowLabel';
 
@@ -27,24 +28,26 @@ export function Stepper({
   const styles = useThemedStyles(createStyles);
   return (
     <Row>
-      <RowLabel {...labelProps} />
-      <View style={styles.control}>
-        <IconButton
-          icon="remove"
-          label={`Decrease ${labelProps.label}`}
-          isDisabled={value <= min}
-          onPress={() => onChange(value - 1)}
-        />
-        <AppText aria-live="polite" variant="rowTitle" style={styles.value}>
-          {valueText ?? value}
-        </AppText>
-        <IconButton
-          icon="add"
-          label={`Increase ${labelProps.label}`}
-          isDisabled={value >= max}
-          onPress={() => onChange(value + 1)}
-        />
-      </View>
+      <ReflowRow>
+        <RowLabel {...labelProps} />
+        <View style={styles.control}>
+          <IconButton
+            icon="remove"
+            label={`Decrease ${labelProps.label}`}
+            isDisabled={value <= min}
+            onPress={() => onChange(value - 1)}
+          />
+          <AppText aria-live="polite" variant="rowTitle" style={styles.value}>
+            {valueText ?? value}
+          </AppText>
+          <IconButton
+            icon="add"
+            label={`Increase ${labelProps.label}`}
+            isDisabled={value >= max}
+            onPress={() => onChange(value + 1)}
+          />
+        </View>
+      </ReflowRow>
     </Row>
   );
 }

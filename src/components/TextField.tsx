@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import {
+  getMaxFontScale,
   radii,
   sizes,
   spacing,
@@ -44,6 +45,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.text.secondary}
         cursorColor={colors.text.accent}
+        maxFontSizeMultiplier={getMaxFontScale(variant === 'heading' ? 'heading' : 'input')}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -41,21 +41,25 @@ export function ValueRow({
         isDisabled={isDisabled}
         trailing={trailing}
       >
-        <RowLabel
-          label={label}
-          description={description}
-          descriptionTone={descriptionTone}
-          isDisabled={isDisabled}
-        />
-        <View style={styles.value}>
-          {valueLeading}
-          <AppText
-            variant={isEmphasized ? 'bodyStrong' : 'body'}
-            tone={valueTone}
-            style={styles.valueText}
-          >
-            {value}
-          </AppText>
+        <View style={styles.content}>
+          <View style={styles.label}>
+            <RowLabel
+              label={label}
+              description={description}
+              descriptionTone={descriptionTone}
+              isDisabled={isDisabled}
+            />
+          </View>
+          <View style={styles.value}>
+            {valueLeading}
+            <AppText
+              variant={isEmphasized ? 'bodyStrong' : 'body'}
+              tone={valueTone}
+              style={styles.valueText}
+            >
+              {value}
+            </AppText>
+          </View>
         </View>
         {hasChevron && !isDisabled && <Icon name="chevron-forward" size="sm" tone="secondary" />}
       </Row>
@@ -69,7 +73,16 @@ export function ValueRow({
 }
 
 const styles = StyleSheet.create({
-  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, maxWidth: '50%' },
-  valueText: { flexShrink: 1, textAlign: 'right' },
+  // The value wraps below the label when it would leave the label less than its flex basis.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  label: { flexGrow: 1, flexBasis: '45%' },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, maxWidth: '100%' },
+  valueText: { flexShrink: 1 },
   error: { paddingHorizontal: spacing.row, paddingBottom: spacing.md },
 });

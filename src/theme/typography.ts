@@ -11,3 +11,12 @@ export const typography = {
   secondary: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 } as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
+
+/** Row titles and smaller text reach 200%. Headings stop here, so that a word fits a 320 dp header. */
+const MAX_FONT_SIZE = 32;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SIZE / typography[variant].fontSize;
+}

@@ -1,8 +1,10 @@
 import { showError } from '@/components/toast';
 import type { EditResult } from '@/engine/engine-types';
 
+import { getEditError } from './getEditError';
+
 /** Shows a failed edit as a toast. */
 export function reportEditResult(result: EditResult): void {
-  if (result.status === 'notStored') showError('Could not save');
-  if (result.status === 'rejected') showError(result.message);
+  const error = getEditError(result);
+  if (error !== undefined) showError(error);
 }

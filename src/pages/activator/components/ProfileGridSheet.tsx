@@ -2,20 +2,19 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Sheet } from '@/components/Sheet';
 import { SheetFrame, type SheetFrameProps } from '@/components/SheetFrame';
 import { SheetHeader, type SheetHeaderProps } from '@/components/SheetHeader';
 import type { Profile } from '@/domain/profiles/profile';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
-import { ProfileTile } from './ProfileTile';
+import { ProfileButton } from './ProfileButton';
 
 /** With more rows the sheet fills the window, and a virtualized grid scrolls above the footer. */
 const MAX_FITTED_ROW_COUNT = 4;
-const LARGE_FONT_SCALE = 1.4;
 
 type ProfileGridSheetProps = Omit<SheetFrameProps, 'children' | 'isFullHeight'> &
   SheetHeaderProps & {
@@ -28,14 +27,14 @@ export function ProfileGridSheet(props: ProfileGridSheetProps): ReactElement {
   const { profiles, onPick, footer, ...sheetProps } = props;
   const { subtitle, headerAction, ...frameProps } = sheetProps;
   const insets = useSafeAreaInsets();
-  const columnCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 3;
+  const columnCount = useIsLargeText() ? 2 : 3;
   const rows = chunk(profiles, columnCount);
 
   const renderRow = (row: Profile[], rowIndex: number): ReactElement => (
     <View key={rowIndex} style={styles.row}>
       {times(columnCount, (column) => (
         <View key={column} style={styles.cell}>
-          {row[column] && <ProfileTile profile={row[column]} onPress={onPick} />}
+          {row[column] && <ProfileButton profile={row[column]} onPress={onPick} />}
         </View>
       ))}
     </View>

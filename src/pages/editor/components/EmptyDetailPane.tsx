@@ -11,14 +11,12 @@ const CONTENTS = {
     pickTitle: 'Pick a profile',
     pickDescription: 'Choose one from the list to see and change its settings.',
     createTitle: 'Your profile opens here',
-    createDescription: 'Create one, or pick a template, to get started.',
   },
   events: {
     icon: 'flash-outline',
     pickTitle: 'Pick an event',
     pickDescription: 'Choose one from the list to see and change its triggers.',
     createTitle: 'Your event opens here',
-    createDescription: 'Create one, or pick a template, to get started.',
   },
 } as const;
 
@@ -31,7 +29,9 @@ export function EmptyDetailPane(): ReactElement {
       <EmptyState
         icon={content.icon}
         title={hasItems ? content.pickTitle : content.createTitle}
-        description={hasItems ? content.pickDescription : content.createDescription}
+        description={
+          hasItems ? content.pickDescription : 'Create one, or pick a template, to get started.'
+        }
       />
     </View>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
+import { ReflowRow } from '@/components/ReflowRow';
 import { Touchable } from '@/components/Touchable';
-import { type Palette, radii, sizes, spacing, useThemedStyles } from '@/theme';
+import { type Palette, radii, sizes, spacing, useIsLargeText, useThemedStyles } from '@/theme';
 
 import { DragHandle } from './DragHandle';
 
@@ -44,6 +45,8 @@ function listMoveActions({ index, rowCount }: RowPosition) {
 export function ItemCard(props: ItemCardProps): ReactElement {
   const { id, isSelected, position, onOpen, onOpenMenu, testID, control, footer, children } = props;
   const styles = useThemedStyles(createStyles);
+  // With large text the title lies below the icon and the controls, at the card's full width.
+  const isLargeText = useIsLargeText();
   const moveActions = position ? listMoveActions(position) : [];
   const controlsWidth = (control ? CONTROL_OVERLAP : 0) + (position ? HANDLE_OVERLAP : 0);
 
@@ -63,7 +66,9 @@ export function ItemCard(props: ItemCardProps): ReactElement {
         onLongPress={() => onOpenMenu(id)}
         style={styles.card}
       >
-        <View style={[styles.header, { marginRight: controlsWidth }]}>{children}</View>
+        <View style={[styles.header, !isLargeText && { marginRight: controlsWidth }]}>
+          <ReflowRow>{children}</ReflowRow>
+        </View>
         {footer}
       </Touchable>
       {isSelected && <View testID="selection-outline" style={styles.outline} />}
@@ -71,7 +76,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
         style={[
           styles.controls,
           !position && styles.controlsInset,
-          !footer && styles.controlsCentered,
+          !footer && !isLargeText && styles.controlsCentered,
         ]}
       >
         {control}
@@ -92,7 +97,7 @@ const createStyles = (colors: Palette) =>
       borderColor: colors.border,
       backgroundColor: colors.card,
     },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    header: { flexDirection: 'row' },
     outline: {
       ...StyleSheet.absoluteFill,
       borderRadius: radii.card,

@@ -23,4 +23,4 @@ export function ItemTitle({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });

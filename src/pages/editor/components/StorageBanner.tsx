@@ -6,12 +6,13 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showError } from '@/components/toast';
 import { getState, type StorageProblem } from '@/engine/store';
 import { useApp } from '@/hooks/useApp';
+import { SAVE_FAILED_MESSAGE } from '@/pages/common/getEditError';
 
 import { useBackupRestore } from '../business/useBackupRestore';
 
 const TEXTS: Record<StorageProblem, { title: string; message: string }> = {
   writeFailed: {
-    title: 'Could not save',
+    title: SAVE_FAILED_MESSAGE,
     message:
       'Nothing is lost yet, but your latest changes last only until Attune closes. Free up some storage, then retry.',
   },

@@ -8,9 +8,9 @@ import type { Profile } from '@/domain/profiles/profile';
 import { useEngineState } from '@/hooks/useEngineState';
 import { type Palette, radii, sizes, spacing, useThemedStyles } from '@/theme';
 
-type ProfileTileProps = { profile: Profile; onPress: (profile: Profile) => void };
+type ProfileButtonProps = { profile: Profile; onPress: (profile: Profile) => void };
 
-export function ProfileTile({ profile, onPress }: ProfileTileProps): ReactElement {
+export function ProfileButton({ profile, onPress }: ProfileButtonProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const isActive = useEngineState(({ data }) => data.appSettings.activeProfileId === profile.id);
   return (

@@ -1,5 +1,9 @@
 import { parseBackup } from '@/domain/backup/parse-backup';
+import { createEventDraft } from '@/domain/events/event';
 import { createProfileDraft } from '@/domain/profiles/profile';
+import { createTrigger } from '@/domain/triggers/registry';
+import type { Trigger } from '@/domain/triggers/trigger';
+import type { Engine } from '@/engine/engine-types';
 import { getState } from '@/engine/store';
 import { COLLECTION_NAMES, getStorageKey, SETUP_NAMES } from '@/storage/collections';
 
@@ -73,6 +77,39 @@ describe.each(STORED_NAMES)('when reading %s fails', (name) => {
       null,
       PROFILES.length + 1,
     ]);
+  });
+});
+
+describe('after a failed read, Retry', () => {
+  async function retryAfterEdit(edit: (engine: Engine) => Promise<unknown>) {
+    const { phone, values } = await startUsedPhone();
+    const getItem = failReads(phone, values, getStorageKey('events'));
+    await phone.restartProcess();
+    await edit(phone.engine);
+    getItem.mockRestore();
+    await phone.engine.retryStorage();
+    return phone;
+  }
+
+  test('gives an event that was created in between its profile', async () => {
+    const trigger = {
+      ...createTrigger('time', 'window', 'workout'),
+      ...createWindow('07:00', '09:00'),
+    };
+    const workout = {
+      ...createEventDraft('workout'),
+      name: 'Workout',
+      priority: 1,
+      startProfileId: 'gym',
+      triggers: [trigger as Trigger],
+    };
+    const phone = await retryAfterEdit((engine) => engine.saveProfileWithEvent(gym, workout));
+    expect(getActiveProfileId(phone)).toBe('gym');
+  });
+
+  test('keeps the global switch off when it was turned off in between', async () => {
+    const phone = await retryAfterEdit((engine) => engine.setEventsEnabled(false));
+    expect(getData(phone).appSettings.eventsEnabled).toBe(false);
   });
 });
 

@@ -30,7 +30,7 @@ export function getBackupSetup(backup: Backup, data: Setup, nowMs: number): Setu
 }
 
 /** An imported event brings its whole list of triggers. */
-export function mergeSetups(existing: Setup, imported: Setup): Setup {
+function mergeSetups(existing: Setup, imported: Setup): Setup {
   const importedEvents = indexById(imported.events);
   return {
     profiles: mergeById(existing.profiles, imported.profiles),
@@ -43,7 +43,7 @@ export function mergeSetups(existing: Setup, imported: Setup): Setup {
 }
 
 /** Gives `data` the items of `setup`, numbered in their order. */
-export function withSetup(data: AppData, setup: Setup): AppData {
+function withSetup(data: AppData, setup: Setup): AppData {
   return {
     ...data,
     profiles: keepIfEqual(data.profiles, renumberItems(setup.profiles, 'order')),

@@ -28,7 +28,8 @@ export function findFileSizeProblem(sizeBytes: number): string | null {
   return isTooLarge ? `The file is larger than ${MAX_FILE_SIZE_MB} MB` : null;
 }
 
-function describeIssue({ path, message }: z.core.$ZodIssue, json: unknown): string {
+function describeFirstIssue(error: z.ZodError, json: unknown): string {
+  const { path, message } = error.issues[0] ?? { path: [], message: error.message };
   const [collection, index, ...fieldPath] = path.map(String);
   const label = ITEM_LABELS[collection ?? ''];
   const problem = get(json, path) === undefined ? 'missing' : lowerFirst(message);
@@ -69,13 +70,7 @@ export function parseBackup(text: string): ParsedBackup {
   }
 
   const { data: backup, error } = backupSchema.safeParse(json);
-  if (error)
-    return rejectFile(
-      error.issues
-        .slice(0, 1)
-        .map((issue) => describeIssue(issue, json))
-        .join(''),
-    );
+  if (error) return rejectFile(describeFirstIssue(error, json));
 
   const setupProblem = findSetupProblem(getBackupSetup(backup, EMPTY_APP_DATA, 0));
   return setupProblem ? rejectFile(setupProblem) : { isValid: true, backup };

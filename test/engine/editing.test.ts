@@ -56,6 +56,24 @@ describe('saving a profile', () => {
     expect(getDeviceValues(phone).ringerMode).toBe('vibrate');
   });
 
+  test("writes a change in a paused event's profile when the event resumes", async () => {
+    const phone = await startPhone({ events: [office], time: '10:00' });
+    await chooseProfile(phone, 'saver');
+    await editProfile(phone, 'work', { settings: { ringerMode: 'silent' } });
+    await phone.engine.resumeEvents();
+    expect(getDeviceValues(phone).ringerMode).toBe('silent');
+  });
+
+  test('lets the undo restore a setting that was added while the event was paused', async () => {
+    const phone = await startPhone({ events: [office], time: '10:00' });
+    await chooseProfile(phone, 'meeting');
+    await editProfile(phone, 'work', { settings: { brightness: 5 } });
+    await phone.engine.resumeEvents();
+    await phone.advanceClock(getTimeMs('17:00'));
+    const brightnessWrites = phone.writes.filter(({ key }) => key === 'brightness');
+    expect(brightnessWrites.map(({ value }) => value)).toEqual([5, 70]);
+  });
+
   test('lets the undo restore a setting that was added while the event ran', async () => {
     const phone = await startPhone({ events: [office], time: '10:00' });
     await editProfile(phone, 'work', { settings: { brightness: 5 } });
@@ -157,6 +175,14 @@ describe('a running event', () => {
     await editFirstEvent(phone, { name: 'Desk' });
     expect(phone.writes).toEqual([]);
   });
+});
+
+test('a paused event resumes with its new start profile', async () => {
+  const phone = await startPhone({ events: [office], time: '10:00' });
+  await chooseProfile(phone, 'saver');
+  await editFirstEvent(phone, { startProfileId: 'meeting' });
+  await phone.engine.resumeEvents();
+  expect(getDeviceValues(phone).ringerMode).toBe('silent');
 });
 
 test('an event whose triggers would not fit in a storage key is rejected', async () => {

@@ -3,7 +3,11 @@ import type { AppData } from '../app-data';
 import { indexById } from '../collections';
 import { type AutomationEvent, isInProgress } from '../events/event';
 import { sendSignal } from '../events/event-machine';
-import { applyProfileEdits, applyStartProfileEdits } from '../layers/edited-layers';
+import {
+  applyProfileEdits,
+  applyStartProfileEdits,
+  refreshPausedLayers,
+} from '../layers/edited-layers';
 import {
   appendEventLayers,
   endEventLayer,
@@ -41,7 +45,7 @@ export function applyEdits(
 ): LayerDraft {
   let nextLayers = layers;
   if (edited.profiles !== previous.profiles) {
-    nextLayers = applyProfileEdits(nextLayers, previous.profiles, edited.profiles);
+    nextLayers = applyProfileEdits(nextLayers, previous.profiles, context);
   }
   if (edited.events !== previous.events) nextLayers = applyStartProfileEdits(nextLayers, context);
   if (!edited.appSettings.eventsEnabled) {
@@ -134,7 +138,7 @@ export function applyManualCommand(
     const layers = removeManualLayers(draft.layers, context);
     if (layers === draft.layers) return { ...draft, events };
     return {
-      layers,
+      layers: refreshPausedLayers(layers, context),
       changes: [...draft.changes, { cause: 'eventsResumed', source: 'undo' }],
       events: updateEvents(events, (event) => sendSignal(event, 'resume', nowMs)),
     };

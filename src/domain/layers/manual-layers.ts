@@ -2,7 +2,7 @@ import { toTimestamp } from '../timestamps';
 import { type LayerUpdate, moveRunningLayersToEnd } from './event-layers';
 import { findTimedLayer, type Layer } from './layer';
 import { createLayerFields, type LayerContext } from './layer-context';
-import { getLayerEvent } from './rank';
+import { isPausedLayer } from './rank';
 import { undoLayer } from './undo';
 
 export function undoTimedLayer(layers: Layer[], context: LayerContext): Layer[] {
@@ -42,9 +42,7 @@ export function appendTimedLayer(
 /** Undoes the timed layer and removes the manual choices after the first paused layer. */
 export function removeManualLayers(layers: Layer[], context: LayerContext): Layer[] {
   const untimedLayers = undoTimedLayer(layers, context);
-  const pausedIndex = untimedLayers.findIndex(
-    (layer) => getLayerEvent(layer, context.events)?.state === 'paused',
-  );
+  const pausedIndex = untimedLayers.findIndex((layer) => isPausedLayer(layer, context.events));
   if (pausedIndex === -1) return untimedLayers;
   return untimedLayers.filter((layer, index) => index < pausedIndex || layer.kind !== 'manual');
 }

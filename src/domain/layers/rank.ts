@@ -14,6 +14,10 @@ export function isRunningLayer(layer: Layer, events: EventsById): boolean {
   return getLayerEvent(layer, events)?.state === 'running';
 }
 
+export function isPausedLayer(layer: Layer, events: EventsById): boolean {
+  return getLayerEvent(layer, events)?.state === 'paused';
+}
+
 /** Compares by `lastStartAt`, earliest first. */
 export function compareStartTimes(first: AutomationEvent, second: AutomationEvent): number {
   if (first.lastStartAt === second.lastStartAt) return 0;

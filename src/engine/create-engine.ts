@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import once from 'lodash/once';
 
 import { indexById } from '@/domain/collections';
@@ -45,7 +46,10 @@ export function createEngine(services: Services): Engine {
   let unsubscribeFromPermissions: Unsubscribe | undefined;
 
   const start = once(() => {
-    unsubscribeFromPermissions = services.permissions.subscribe(() => void runCheck());
+    unsubscribeFromPermissions = services.permissions.subscribe(() => {
+      // The queue has logged the failure.
+      runCheck().catch(noop);
+    });
     return commandQueue(async () => {
       await loadAndEvaluate(parts, runner);
       void refreshCapabilities();

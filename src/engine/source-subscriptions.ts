@@ -27,22 +27,30 @@ export type SourceSubscriptions = {
   unsubscribeAll(): void;
 };
 
+function incrementCount(counts: Map<SourceType, number>, type: SourceType): void {
+  counts.set(type, (counts.get(type) ?? 0) + 1);
+}
+
+/** The caller passes each signal that `onSignal` reports to `acceptSignal`, in order. */
 export function createSourceSubscriptions(
   triggerSource: TriggerSource,
   onSignal: (type: SourceType, state: SourceState) => void,
 ): SourceSubscriptions {
   const subscriptions = new Map<SourceType, Subscription>();
   const signalCounts = new Map<SourceType, number>();
+  const acceptedCounts = new Map<SourceType, number>();
   let states: SourceStates = {};
+
+  function queueSignal(type: SourceType, state: SourceState): void {
+    incrementCount(signalCounts, type);
+    onSignal(type, state);
+  }
 
   /** A source that refuses the subscription is still read by each check. */
   function listenToSource(type: SourceType, triggers: readonly Trigger[]): Unsubscribe {
     const params = triggers.map((trigger) => trigger.params) as TriggerParams<SourceType>[];
     try {
-      return triggerSource.subscribe(type, params, (state) => {
-        signalCounts.set(type, (signalCounts.get(type) ?? 0) + 1);
-        onSignal(type, state);
-      });
+      return triggerSource.subscribe(type, params, (state) => queueSignal(type, state));
     } catch (error) {
       console.warn(`subscribe(${type}) failed`, error);
       return () => undefined;
@@ -58,10 +66,13 @@ export function createSourceSubscriptions(
 
   async function readSource(type: SourceType): Promise<void> {
     const signalCount = signalCounts.get(type);
+    // A read would overtake the queued signals, which would then replay older states.
+    if (type in states && signalCount !== acceptedCounts.get(type)) return;
+
     let isTimedOut = false;
     const readAnswer = async (): Promise<SourceState> => {
       const answer = await triggerSource.current(type);
-      if (isTimedOut && signalCounts.get(type) === signalCount) onSignal(type, answer);
+      if (isTimedOut && signalCounts.get(type) === signalCount) queueSignal(type, answer);
       return answer;
     };
     const state = await callPort(`current(${type})`, readAnswer, NO_ANSWER, READ_TIMEOUT_MS);
@@ -73,6 +84,7 @@ export function createSourceSubscriptions(
     getStates: () => states,
 
     acceptSignal(type, state) {
+      incrementCount(acceptedCounts, type);
       if (!subscriptions.has(type) || isEqual(states[type], state)) return false;
       states = { ...states, [type]: state };
       return true;

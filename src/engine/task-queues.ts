@@ -14,9 +14,9 @@ export function createTaskQueues(): TaskQueues {
     let lastTask: Promise<unknown> = Promise.resolve();
     return (task) => {
       const result = lastTask.then(task);
-      // The caller receives a failure through `result`; the queue goes on with the next task.
+      // Nothing awaits the task of a signal, so a failure is logged here. The queue goes on.
       const settledTask: Promise<unknown> = result
-        .catch(() => undefined)
+        .catch((error: unknown) => console.warn('Queued task failed', error))
         .then(() => unfinishedTasks.delete(settledTask));
       unfinishedTasks.add(settledTask);
       lastTask = settledTask;

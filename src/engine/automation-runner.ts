@@ -51,8 +51,14 @@ export function createAutomationRunner(parts: EngineParts): AutomationRunner {
   /** The result decides which sources are needed, so it is final once those have been read. */
   async function evaluateWithSources(command: Command, nowMs: number): Promise<Evaluation> {
     const { data } = getState(store);
-    const input = { data, command, nowMs, previousMatches, sources: sources.getStates() };
-    const evaluation = evaluateAutomation(input);
+    const evaluation = evaluateAutomation({
+      data,
+      command,
+      nowMs,
+      dueMs: wakeUps.getDueMs(),
+      previousMatches,
+      sources: sources.getStates(),
+    });
     const required = getRequiredSources(evaluation.data.events, evaluation.matches);
     const areSourcesChanged = await sources.updateSubscriptions(required);
     return areSourcesChanged ? evaluateWithSources(command, nowMs) : evaluation;
@@ -88,26 +94,33 @@ export function createAutomationRunner(parts: EngineParts): AutomationRunner {
     reportOutcome({ previous, activations: change.activations, startedEvents });
   }
 
+  async function runCommand(command: Command): Promise<void> {
+    const nowMs = clock.getNowMs();
+    const evaluation = await evaluateWithSources(command, nowMs);
+    const data = wakeUps.noteLateness(
+      getState(store).data,
+      evaluation.data,
+      sources.getStates(),
+      nowMs,
+    );
+    previousMatches = evaluation.matches;
+    await runChange({ ...evaluation, data }, evaluation.startedEvents);
+    updateState(store, { sources: sources.getStates() });
+
+    // Empty stand-in data must not cancel the alarm or blank the widgets of the unread setup.
+    if (persistence.isUnread()) return;
+    await wakeUps.scheduleWakeUp(evaluation.wakeUpMs, data);
+    void enqueueOutput(() => statusPublisher.publishStatus(getState(store).data));
+
+    // A second evaluation releases the sources and the boundaries of the stopped events.
+    if (evaluation.loopingEvents.length > 0) {
+      previousMatches = null;
+      await runCommand({ type: 'check' });
+    }
+  }
+
   return {
-    async runCommand(command) {
-      const nowMs = clock.getNowMs();
-      const evaluation = await evaluateWithSources(command, nowMs);
-      const data = wakeUps.noteLateness(
-        getState(store).data,
-        evaluation.data,
-        sources.getStates(),
-        nowMs,
-      );
-      previousMatches = evaluation.matches;
-      await runChange({ ...evaluation, data }, evaluation.startedEvents);
-      updateState(store, { sources: sources.getStates() });
-
-      // Empty stand-in data must not cancel the alarm or blank the widgets of the unread setup.
-      if (persistence.isUnread()) return;
-      await wakeUps.scheduleWakeUp(evaluation.wakeUpMs, data);
-      void enqueueOutput(() => statusPublisher.publishStatus(getState(store).data));
-    },
-
+    runCommand,
     runChange,
 
     async finishPendingChange() {

@@ -15,11 +15,13 @@ const MAX_SEARCH_MS = 8 * 24 * 60 * MINUTE_MS;
 export type WakeUps = {
   /** Reads the alarm that an earlier process set. */
   restoreAlarm(): Promise<void>;
+  /** The time of the latest alarm, or null when there is none. */
+  getDueMs(): number | null;
   /** Makes the next `scheduleWakeUp` set the alarm even if its time is unchanged. */
   invalidateAlarm(): void;
   /** After the clock was set, the alarm's time no longer tells whether the app was late. */
   forgetDueTime(): void;
-  /** Returns the notices of `next`, plus one if a change in `previous` fell due long before `nowMs`. */
+  /** Returns `next`, with a notice if a change in `previous` fell due long before `nowMs`. */
   noteLateness(previous: AppData, next: AppData, sources: SourceStates, nowMs: number): AppData;
   scheduleWakeUp(wakeUpMs: number | null, data: AppData): Promise<void>;
 };
@@ -38,6 +40,8 @@ export function createWakeUps(scheduler: Scheduler): WakeUps {
     async restoreAlarm() {
       dueMs = await callPort('getAlarmMs', () => scheduler.getAlarmMs(), null);
     },
+
+    getDueMs: () => dueMs,
 
     invalidateAlarm() {
       isAlarmSet = false;

@@ -105,6 +105,17 @@ describe('an event that switches the radio it reads', () => {
   test('tells the owner why', async () => {
     expect((await startLoop()).getState().alerts).toMatchObject([{ title: 'Loop was stopped' }]);
   });
+
+  test('no longer keeps its source subscribed', async () => {
+    expect((await startLoop()).subscribedTypes).toEqual([]);
+  });
+
+  test('can start again as soon as the owner enables it', async () => {
+    const phone = await startLoop();
+    jest.spyOn(phone.services.deviceSettings, 'apply').mockResolvedValue('ok');
+    await phone.engine.setEventEnabled('Loop', true);
+    expect(getEventState(phone, 'Loop')).toBe('running');
+  });
 });
 
 test('an event that switches no radio may start any number of times', async () => {

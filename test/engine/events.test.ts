@@ -1,3 +1,4 @@
+import type { FakePhone } from '../../dev/fakes/fake-phone';
 import {
   chooseProfile,
   createWifiReading,
@@ -159,6 +160,14 @@ describe('downtime', () => {
     await phone.restartProcess(getTimeMs('10:00', 1));
     expect(getActiveProfileId(phone)).toBe('work');
   });
+
+  test("that begins in an end delay does not carry a pause into the next day's window", async () => {
+    const phone = await startPhone({ events: [{ ...office, endDelaySec: 600 }], time: '10:00' });
+    await chooseProfile(phone, 'loud');
+    await phone.advanceClock(getTimeMs('17:05'));
+    await phone.restartProcess(getTimeMs('10:00', 1));
+    expect(getActiveProfileId(phone)).toBe('work');
+  });
 });
 
 test('setting the clock is not recorded as downtime', async () => {
@@ -189,4 +198,66 @@ test('a scan from before an NFC event was enabled does not toggle it', async () 
   });
   await phone.engine.setEventEnabled('office', true);
   expect(getEventState(phone, 'office')).toBe('waiting');
+});
+
+test('a scan toggles once, also when its event is enabled again at the same instant', async () => {
+  const phone = await startPhone({
+    events: [
+      { ...office, triggers: [{ type: 'nfc', params: { tagIds: ['desk'], durationSec: null } }] },
+    ],
+  });
+  const at = new Date(getTimeMs('08:00')).toISOString();
+  await phone.setReading('nfc', { scans: [{ tagId: 'desk', at }] });
+  await phone.engine.setEventEnabled('office', false);
+  await phone.engine.setEventEnabled('office', true);
+  expect(getEventState(phone, 'office')).toBe('running');
+});
+
+describe('after the clock is set back', () => {
+  async function setClockBack(phone: FakePhone) {
+    await phone.changeState({ clockOffsetMs: getTimeMs('06:00') });
+    await phone.engine.handleClockChange();
+  }
+
+  test('a start delay lasts no longer than its duration', async () => {
+    const phone = await startPhone({ events: [{ ...atDesk, delaySec: 60 }], state: onOfficeWifi });
+    await setClockBack(phone);
+    await phone.advanceClock(getTimeMs('06:01'));
+    expect(getEventState(phone, 'atDesk')).toBe('running');
+  });
+
+  test('a source with no answer still times out after 30 s', async () => {
+    const phone = await startPhone({ events: [atDesk], state: onOfficeWifi });
+    await phone.setReading('wifi', null);
+    await setClockBack(phone);
+    await phone.advanceClock(getTimeMs('06:00:30'));
+    expect(getEventState(phone, 'atDesk')).toBe('waiting');
+  });
+});
+
+test('an alarm that has rung still counts after the global switch was off', async () => {
+  const phone = await startPhone({
+    events: [
+      { ...office, triggers: [{ type: 'alarm', params: { leadSec: 0, durationSec: 600 } }] },
+    ],
+    state: { readings: { alarm: { nextAlarmAt: new Date(getTimeMs('08:30')).toISOString() } } },
+  });
+  await phone.advanceClock(getTimeMs('08:30'));
+  await phone.setReading('alarm', { nextAlarmAt: null });
+  await phone.engine.setEventsEnabled(false);
+  await phone.engine.setEventsEnabled(true);
+  expect(getEventState(phone, 'office')).toBe('running');
+});
+
+test('a check does not overtake the signals that are queued behind it', async () => {
+  const phone = await startPhone({
+    events: [{ ...atDesk, startProfileId: 'car' }],
+    state: { readings: { wifi: createWifiReading(null) } },
+  });
+  await Promise.all([
+    phone.engine.runCheck(),
+    phone.setReading('wifi', createWifiReading('Guest')),
+    phone.setReading('wifi', createWifiReading('Office')),
+  ]);
+  expect(phone.writes.map(({ key }) => key)).toEqual(['bluetooth', 'launchAppId']);
 });

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createWindow, PROFILES } from '../support/phone';
 
 /** Jest cannot change its own time zone, so these tests run the simulate command. */
-function simulateSteps(steps: object[]) {
+function simulateSteps(steps: object[], window = createWindow('09:00', '17:00')) {
   const directory = mkdtempSync(join(tmpdir(), 'attune-'));
   const path = join(directory, 'scenario.json');
   const scenario = {
@@ -19,7 +19,7 @@ function simulateSteps(steps: object[]) {
         id: 'office',
         startProfileId: 'work',
         undoPrevious: true,
-        triggers: [createWindow('09:00', '17:00')],
+        triggers: [window],
       },
     ],
     steps,
@@ -50,4 +50,13 @@ test('a manual choice outlasts a change of time zone inside the window', () => {
     { action: 'setTimeZone', timeZone: 'Europe/Helsinki' },
   ]);
   expect(activeProfileIds).toEqual(['loud', 'loud']);
+});
+
+test("a manual choice outlasts a change of time zone into the next day's window", () => {
+  const steps = [
+    { action: 'advanceClock', at: '2027-01-11T20:00:00+01:00' },
+    { action: 'activateProfile', profileId: 'loud' },
+    { action: 'setTimeZone', timeZone: 'Pacific/Auckland' },
+  ];
+  expect(simulateSteps(steps, createWindow('06:00', '23:00'))).toEqual(['work', 'loud', 'loud']);
 });

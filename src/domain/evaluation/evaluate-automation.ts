@@ -17,6 +17,8 @@ type EvaluationInput = {
   command: Command;
   sources: SourceStates;
   nowMs: number;
+  /** The wake-up that the previous evaluation asked for. Long before `nowMs`, it shows downtime. */
+  dueMs?: number | null;
   /** From the evaluation that returned `data`; null matches every trigger again. */
   previousMatches: TriggerMatches | null;
 };
@@ -31,6 +33,8 @@ export type Evaluation = {
   unsavedKeys: SettingKey[];
   activations: Activation[];
   startedEvents: AutomationEvent[];
+  /** Stopped by the loop guard; `matches` still lists their triggers. */
+  loopingEvents: AutomationEvent[];
   /** The earliest deadline or boundary. */
   wakeUpMs: number | null;
 };
@@ -56,6 +60,7 @@ export function evaluateAutomation(input: EvaluationInput): Evaluation {
     matches,
     previousMatches && changedEventIndexes,
     nowMs,
+    input.dueMs ?? nowMs,
   );
   const draft = changeLayers(input, edited, transitions, matches);
   const { layers, activeProfileId, ...effects } = getLayerEffects(input, edited, draft);
@@ -75,5 +80,5 @@ export function evaluateAutomation(input: EvaluationInput): Evaluation {
     notices: appendNotices(data.notices, notices),
   };
   const wakeUpMs = getWakeUpMs(nextData, matches, nowMs);
-  return { ...effects, data: nextData, matches, startedEvents, wakeUpMs };
+  return { ...effects, data: nextData, matches, startedEvents, loopingEvents, wakeUpMs };
 }

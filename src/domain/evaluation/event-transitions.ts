@@ -1,9 +1,11 @@
+import omit from 'lodash/omit';
+
 import type { AppData, Runtime } from '../app-data';
 import { indexById } from '../collections';
-import { hasWindowClosedSinceStart } from '../events/closed-window';
 import { type AutomationEvent, isInProgress } from '../events/event';
-import { applyMatch, sendSignal } from '../events/event-machine';
+import { applyMatch, clampDelayStart, sendSignal } from '../events/event-machine';
 import { MAX_STARTS_PER_MINUTE, recordStart, switchesOwnRadio } from '../events/loop-guard';
+import { hasMissedWindowEnd } from '../events/missed-window';
 import { getEventMatch, type TriggerMatches } from './trigger-matches';
 
 export type EventTransitions = {
@@ -60,6 +62,7 @@ export function transitionEvents(
   matches: TriggerMatches,
   changedEventIndexes: ReadonlySet<number> | null,
   nowMs: number,
+  dueMs: number,
 ): EventTransitions {
   const startedEvents: AutomationEvent[] = [];
   const endedEvents: AutomationEvent[] = [];
@@ -68,7 +71,7 @@ export function transitionEvents(
 
   function transitionEvent(event: AutomationEvent): AutomationEvent {
     const triggers = matches.triggersByEventId.get(event.id) ?? [];
-    if (event.state === 'paused' && hasWindowClosedSinceStart(event, triggers, nowMs)) {
+    if (event.state === 'paused' && hasMissedWindowEnd(event, triggers, dueMs, nowMs)) {
       endedEvents.push(event);
       return transitionEvent(sendSignal(event, 'unmatchAfterDelay', nowMs));
     }
@@ -84,6 +87,7 @@ export function transitionEvents(
       recentStarts = recordStart(recentStarts, event.id, nowMs);
       if ((recentStarts[event.id]?.length ?? 0) >= MAX_STARTS_PER_MINUTE) {
         loopingEvents.push(event);
+        recentStarts = omit(recentStarts, [event.id]);
         return sendSignal(event, 'disable', nowMs);
       }
     }
@@ -96,7 +100,7 @@ export function transitionEvents(
     const event = data.events[index];
     if (!event) continue;
     const next = data.appSettings.eventsEnabled
-      ? transitionEvent(event)
+      ? transitionEvent(clampDelayStart(event, nowMs))
       : sendSignal(event, 'suspend', nowMs);
     if (next === event) continue;
     if (events === data.events) events = data.events.slice();

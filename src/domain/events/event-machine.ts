@@ -1,7 +1,8 @@
 import memoize from 'lodash/memoize';
 import { createMachine, transition } from 'xstate';
 
-import { SECOND_MS, toTimestamp } from '../timestamps';
+import { withFields } from '../collections';
+import { clampTimestamp, SECOND_MS, toTimestamp } from '../timestamps';
 import type { Match } from '../triggers/match-trigger';
 import { type AutomationEvent, type EventState, isInProgress } from './event';
 
@@ -72,6 +73,12 @@ export function sendSignal(
 function isDelayOver(event: AutomationEvent, delaySec: number, nowMs: number): boolean {
   const startedMs = event.delayStartedAt === null ? nowMs : Date.parse(event.delayStartedAt);
   return startedMs + delaySec * SECOND_MS <= nowMs;
+}
+
+/** Keeps a running delay from outlasting its duration after the clock was set back. */
+export function clampDelayStart(event: AutomationEvent, nowMs: number): AutomationEvent {
+  if (event.delayStartedAt === null) return event;
+  return withFields(event, { delayStartedAt: clampTimestamp(event.delayStartedAt, nowMs) });
 }
 
 /** Moves `event` on by the combined result of its triggers. */

@@ -8,6 +8,7 @@ import {
   timestampSchema,
   uriSchema,
 } from '../common-schemas';
+import { SECOND_MS } from '../timestamps';
 import { triggerSchema } from '../triggers/trigger';
 
 export const MIN_PRIORITY = -5;
@@ -70,7 +71,7 @@ export function createEventDraft(id: string): EventDraft {
 export function getDeadlineMs(event: AutomationEvent): number | null {
   if (event.delayStartedAt === null) return null;
   const delaySec = event.state === 'delaying' ? event.delaySec : event.endDelaySec;
-  return Date.parse(event.delayStartedAt) + delaySec * 1000;
+  return Date.parse(event.delayStartedAt) + delaySec * SECOND_MS;
 }
 
 /** Whether the event has started and not ended yet. */

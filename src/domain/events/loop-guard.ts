@@ -28,11 +28,11 @@ export function switchesOwnRadio(
   });
 }
 
-/** Adds a start of `eventId` and drops all starts older than a minute. */
+/** Adds a start of `eventId` and drops all starts more than a minute from `nowMs`. */
 export function recordStart(starts: RecentStarts, eventId: string, nowMs: number): RecentStarts {
   const allStarts = { ...starts, [eventId]: [...(starts[eventId] ?? []), toTimestamp(nowMs)] };
   const entries = Object.entries(allStarts).flatMap(([id, timestamps]) => {
-    const recent = timestamps.filter((at) => nowMs - Date.parse(at) <= MINUTE_MS);
+    const recent = timestamps.filter((at) => Math.abs(nowMs - Date.parse(at)) <= MINUTE_MS);
     return recent.length > 0 ? [[id, recent] as const] : [];
   });
   return Object.fromEntries(entries);

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import * as z from 'zod';
 
 import { delaySchema } from '../common-schemas';
@@ -39,6 +40,6 @@ export const alarmTrigger: TriggerDefinition<AlarmParams, AlarmReading> = {
       }));
     return { ...matchIntervals(intervals, context.nowMs), state };
   },
-  // An alarm remembered from before the trigger was out of use may have been cancelled since.
-  getInitialState: () => ({}),
+  // An upcoming alarm may have been cancelled while the trigger was out of use.
+  getInitialState: (_params, { state }) => omit(state, 'upcomingAlarmAt'),
 };

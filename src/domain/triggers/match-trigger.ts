@@ -1,5 +1,5 @@
 import type { AutomationEvent } from '../events/event';
-import { SECOND_MS, toTimestamp } from '../timestamps';
+import { clampTimestamp, SECOND_MS, toTimestamp } from '../timestamps';
 import type { MatchOutcome, TriggerState } from './definition';
 import { getTriggerDefinition } from './registry';
 import type { SourceState } from './source-state';
@@ -25,7 +25,7 @@ function clearNoAnswer(state: TriggerState): TriggerState {
 }
 
 function waitForAnswer(state: TriggerState, nowMs: number): TriggerResult {
-  const noAnswerSince = state.noAnswerSince ?? toTimestamp(nowMs);
+  const noAnswerSince = clampTimestamp(state.noAnswerSince ?? toTimestamp(nowMs), nowMs);
   const timeoutMs = Date.parse(noAnswerSince) + NO_ANSWER_TIMEOUT_MS;
   return nowMs < timeoutMs
     ? { match: 'pending', boundaryMs: timeoutMs, state: { ...state, noAnswerSince } }

@@ -14,8 +14,12 @@ export const nfcParamsSchema = z.object({
 export type NfcParams = z.infer<typeof nfcParamsSchema>;
 export type NfcReading = { scans: { tagId: string; at: string }[] };
 
+function getHandledUntilMs({ occurredAt }: TriggerState): number {
+  return occurredAt ? Date.parse(occurredAt) : -Infinity;
+}
+
 function matchToggle(scans: NfcReading['scans'], state: TriggerState): MatchOutcome {
-  const handledUntilMs = state.occurredAt ? Date.parse(state.occurredAt) : -Infinity;
+  const handledUntilMs = getHandledUntilMs(state);
   const newScansMs = scans.map(({ at }) => Date.parse(at)).filter((ms) => ms > handledUntilMs);
   const wasOn = state.isToggledOn ?? false;
   if (newScansMs.length === 0) return { isMatch: wasOn };
@@ -35,6 +39,8 @@ export const nfcTrigger: TriggerDefinition<NfcParams, NfcReading> = {
   },
   listRadios: () => ['nfc'],
   // Scans from before the trigger came into use must not toggle it.
-  getInitialState: ({ durationSec }, { nowMs, state }) =>
-    durationSec === null ? { ...state, occurredAt: toTimestamp(nowMs - 1) } : state,
+  getInitialState({ durationSec }, { nowMs, state }) {
+    if (durationSec !== null) return state;
+    return { ...state, occurredAt: toTimestamp(Math.max(nowMs - 1, getHandledUntilMs(state))) };
+  },
 };

@@ -30,7 +30,7 @@ const cardScenes: Scene[] = [
   { name: 'card-skipped', seed: SAMPLE_SEED, state: RESTRICTED_PHONE },
   {
     name: 'card-long-name',
-    seed: { profiles: [{ id: 'long', name: 'Grandparents’ house on alternating weekends 🏡' }] },
+    seed: { profiles: [{ id: 'long', name: 'Grandparents’ house on alternating weekends away' }] },
     viewports: ['phone', 'smallPhone'],
     runSteps: ({ app }) => app.activateProfile('long'),
   },

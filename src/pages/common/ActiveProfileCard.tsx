@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -50,14 +49,17 @@ export function ActiveProfileCard({ opensWhy = true }: { opensWhy?: boolean }): 
       )}
       <ActiveProfileHeader />
       <View style={styles.row}>
-        <AppText tone="onHero" style={styles.cause}>
+        <AppText tone="onHero" style={styles.text}>
           {pausedText ? `${causeText}\n${pausedText}` : causeText}
         </AppText>
         {opensWhy && <Icon name="chevron-forward" size="sm" tone="onHeroSecondary" />}
       </View>
       {opensWhy && skippedText !== undefined && (
         <View style={styles.row}>
-          <Badge label={skippedText} tone="warning" icon="warning" />
+          <Icon name="warning" size="sm" tone="onHero" />
+          <AppText variant="bodyStrong" tone="onHero" style={styles.text}>
+            {skippedText}
+          </AppText>
         </View>
       )}
       <TodayOutlook />
@@ -78,5 +80,5 @@ const createStyles = (colors: Palette) =>
     card: { gap: spacing.gap, padding: spacing.lg },
     surface: { borderRadius: radii.hero, backgroundColor: colors.hero },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'none' },
-    cause: { flex: 1 },
+    text: { flex: 1 },
   });

@@ -101,3 +101,19 @@ export const PERMISSION_TEXTS: Record<PermissionId, PermissionText> = {
 export function formatMissingAccess(ids: readonly PermissionId[]): string {
   return `Needs ${formatNames(ids.map((id) => PERMISSION_TEXTS[id].accessName))}`;
 }
+
+/** The dialog that gives the reasons before Android's own prompts. */
+export function formatPermissionPrompt(ids: readonly PermissionId[]): {
+  title: string;
+  message: string;
+} {
+  const texts = ids.map((id) => PERMISSION_TEXTS[id]);
+  const [firstText] = texts;
+  if (firstText && texts.length === 1) {
+    return { title: `Attune needs ${firstText.accessName}`, message: firstText.purpose };
+  }
+  return {
+    title: `Attune needs ${texts.length} permissions`,
+    message: texts.map(({ label, purpose }) => `${label}: ${purpose}`).join('\n\n'),
+  };
+}

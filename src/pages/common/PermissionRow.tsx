@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
 import { formatNames } from '@/text/list-text';
 import { PERMISSION_TEXTS } from '@/text/permission-text';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { isNeededNow, type PermissionNeed } from './permission-needs';
 import { ShizukuSheet } from './ShizukuSheet';
@@ -21,7 +20,7 @@ export function PermissionRow({ need }: { need: PermissionNeed }): ReactElement 
   const isNeeded = isNeededNow(need);
   const actionLabel = id === 'shizuku' ? 'Set up' : 'Grant';
 
-  const trailing =
+  const statusOrAction =
     status === 'granted' ? (
       <Badge label="Allowed" tone="accent" icon="checkmark" />
     ) : (
@@ -35,25 +34,34 @@ export function PermissionRow({ need }: { need: PermissionNeed }): ReactElement 
     );
 
   return (
-    <View role="group" aria-label={label}>
-      <Row trailing={trailing}>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{label}</AppText>
-          <AppText variant="secondary" tone="secondary">
-            {purpose}
-          </AppText>
-          {userNames.length > 0 && (
-            <AppText variant="secondary" tone={isNeeded ? 'warning' : 'primary'}>
-              {`${isNeeded ? 'Needed' : 'Used'} by ${formatNames(userNames)}`}
-            </AppText>
-          )}
-        </View>
-      </Row>
+    <View role="group" aria-label={label} style={styles.row}>
+      <View style={styles.header}>
+        <AppText variant="bodyStrong" style={styles.label}>
+          {label}
+        </AppText>
+        {statusOrAction}
+      </View>
+      <AppText variant="secondary" tone="secondary">
+        {purpose}
+      </AppText>
+      {userNames.length > 0 && (
+        <AppText variant="secondary" tone={isNeeded ? 'warning' : 'primary'}>
+          {`${isNeeded ? 'Needed' : 'Used'} by ${formatNames(userNames)}`}
+        </AppText>
+      )}
       <ShizukuSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.xs },
+  row: { paddingHorizontal: spacing.row, paddingTop: spacing.xs, paddingBottom: spacing.row },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  label: { flexGrow: 1, maxWidth: '100%' },
 });

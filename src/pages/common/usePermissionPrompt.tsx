@@ -5,8 +5,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { getState } from '@/engine/store';
 import { useApp } from '@/hooks/useApp';
 import type { PermissionId } from '@/ports/permissions';
-import { formatNames } from '@/text/list-text';
-import { PERMISSION_TEXTS } from '@/text/permission-text';
+import { formatPermissionPrompt } from '@/text/permission-text';
 
 import { useGrantPermissions } from './useGrantPermissions';
 
@@ -33,12 +32,10 @@ export function usePermissionPrompt(): PermissionPrompt {
     if (isAccepted) await grantPermissions(ids);
   }
 
-  const texts = (prompt?.ids ?? []).map((id) => PERMISSION_TEXTS[id]);
   const permissionDialog = (
     <ConfirmDialog
       isOpen={prompt !== null}
-      title={`Attune needs ${formatNames(texts.map(({ accessName }) => accessName))}`}
-      message={texts.map(({ purpose }) => purpose).join('\n\n')}
+      {...formatPermissionPrompt(prompt?.ids ?? [])}
       confirmLabel="Continue"
       cancelLabel="Not now"
       onConfirm={() => prompt?.resolve(true)}

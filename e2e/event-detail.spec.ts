@@ -74,6 +74,17 @@ test.describe('options', () => {
     expect(await getOfficeHours(app)).toMatchObject({ matchMode: 'any', state: 'running' });
   });
 
+  test('the choice of all or any appears with the second trigger', async ({ page, app }) => {
+    const choice = page.getByRole('radiogroup', { name: 'Triggers that must match' });
+    await app.open({ seed: SAMPLE_SEED, route: '/event/low-battery' });
+    await expect(getTriggerRow(page, 'Battery')).toBeVisible();
+    await expect(choice).toBeHidden();
+
+    await confirmTrigger(await chooseTriggerType(page, 'screen'));
+
+    await expect(choice).toBeVisible();
+  });
+
   test('with "not", the opposite reading starts the event', async ({ page, app }) => {
     await app.open(OFFICE_HOURS_AT_CAFE);
     await openTrigger(page, 'Connected to Office');

@@ -48,6 +48,27 @@ test('a new profile gets an unused colour', async ({ page, app }) => {
   await expect.poll(() => getProfile(app, 'Gym')).toMatchObject({ color: PROFILE_COLORS[6] });
 });
 
+test('the icon of a new profile follows its name', async ({ page, app }) => {
+  await app.open({ route: '/new-profile' });
+
+  await fillName(page, 'At home');
+  await pressSave(page);
+
+  await expect.poll(() => getProfile(app, 'At home')).toMatchObject({ icon: 'home' });
+});
+
+test('a picked icon stays when the name changes', async ({ page, app }) => {
+  await app.open({ route: '/new-profile' });
+  await page.getByRole('button', { name: 'Icon & colour' }).click();
+  await page.getByRole('radio', { name: 'Paw' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await fillName(page, 'Home');
+  await pressSave(page);
+
+  await expect.poll(() => getProfile(app, 'Home')).toMatchObject({ icon: 'paw' });
+});
+
 for (const [name, message] of [
   ['   ', 'Enter a name'],
   ['x'.repeat(51), 'Use 50 characters or fewer'],

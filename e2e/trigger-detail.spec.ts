@@ -1,3 +1,4 @@
+import type { TriggerSeed } from '../dev/fakes/seed-data';
 import { SAMPLE_SEED } from '../dev/sample-data';
 import {
   chooseCatalogItem,
@@ -12,6 +13,10 @@ import { expect, test } from './support/fixtures';
 
 const NEW_EVENT = { route: '/new-event' };
 const OFFICE_HOURS = { seed: SAMPLE_SEED, route: '/event/office-hours' };
+
+function createTriggerOptions(trigger: TriggerSeed) {
+  return { seed: { events: [{ id: 'gym', triggers: [trigger] }] }, route: '/event/gym' };
+}
 
 const INVALID_NUMBERS = [
   { type: 'location', label: 'Radius (metres)', text: '49', error: 'from 50 to 10000' },
@@ -143,14 +148,63 @@ test('the calendar form prompts for access, and lists the calendars once it is g
 
 test('a chosen app that was uninstalled can be deselected', async ({ page, app }) => {
   const appIds = ['com.android.maps', 'com.example.removed'];
-  await app.open({
-    seed: { events: [{ id: 'apps', triggers: [{ type: 'application', params: { appIds } }] }] },
-    route: '/event/apps',
-  });
+  await app.open(createTriggerOptions({ type: 'application', params: { appIds } }));
   await openTrigger(page, 'Using Maps or 1 other app');
   await chooseCatalogItem(page, 'Apps', 'Unknown app');
 
   await expect(
     getTriggerForm(page, 'application').getByText('Using Maps', { exact: true }),
   ).toBeVisible();
+});
+
+test('a double tap on Done leaves the event unsaved', async ({ page, app }) => {
+  await app.open(OFFICE_HOURS);
+  await openTrigger(page, 'Connected to Office');
+  const form = getTriggerForm(page, 'wifi');
+
+  await getButton(form, 'Done').dblclick({ delay: 50 });
+
+  await expect(form).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Edit event' })).toBeVisible();
+});
+
+test('a double tap on Continue leaves the new trigger unconfirmed', async ({ page, app }) => {
+  await app.open(NEW_EVENT);
+  await getButton(page, 'Add trigger').click();
+
+  await getButton(page, 'Continue').dblclick({ delay: 50 });
+
+  await getButton(getTriggerForm(page, 'time'), 'Back').click();
+  await expect(page.getByTestId('trigger-row')).toHaveCount(0);
+});
+
+test('a picked contact is shown by name', async ({ page, app }) => {
+  await app.open(NEW_EVENT);
+  const form = await chooseTriggerType(page, 'call');
+  await app.queueAnswer('pickContact', { name: 'School', phoneNumber: '+44 7700 900103' });
+
+  await getButton(form, 'Choose a contact').click();
+
+  await expect(form.getByText('School (+44 7700 900103)')).toBeVisible();
+});
+
+test('scanning a saved tag shows which one it is', async ({ page, app }) => {
+  await app.open(
+    createTriggerOptions({ type: 'nfc', params: { tagIds: ['04A2', '04D9'], durationSec: null } }),
+  );
+  await openTrigger(page, 'one of 2 tags');
+  await app.queueAnswer('scanNfcTag', '04D9');
+
+  await getButton(page, 'Scan a tag').click();
+
+  await expect(page.getByText('Tag 2 (just scanned)')).toBeVisible();
+});
+
+test('the saved cell that the phone is in is marked', async ({ page, app }) => {
+  await app.open(createTriggerOptions({ type: 'cell', params: { cellIds: ['4G-1-1', '4G-1-2'] } }));
+  await openTrigger(page, 'one of 2 saved cells');
+
+  await app.setReading('cell', { cellId: '4G-1-2' });
+
+  await expect(page.getByText('Cell 2 (here now)')).toBeVisible();
 });

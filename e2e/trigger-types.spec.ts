@@ -120,7 +120,7 @@ const CASES: Record<TriggerType, TriggerCase> = {
   cell: {
     async fillForm({ app, form }) {
       await getButton(form, 'Add the cells here').click();
-      await expect(getButton(form, 'Remove Cell 1')).toBeVisible();
+      await expect(getButton(form, 'Remove Cell 1 (here now)')).toBeVisible();
       await app.setReading('cell', { cellId: '4G-1-2' });
       await getButton(form, 'Stop adding cells').click();
       await app.setReading('cell', { cellId: '4G-1-3' });
@@ -132,7 +132,7 @@ const CASES: Record<TriggerType, TriggerCase> = {
     async fillForm({ app, form }) {
       await app.queueAnswer('scanNfcTag', '04A2');
       await getButton(form, 'Scan a tag').click();
-      await expect(getButton(form, 'Remove Tag 1')).toBeVisible();
+      await expect(getButton(form, 'Remove Tag 1 (just scanned)')).toBeVisible();
     },
     title: 'Switched on with the tag',
     makeMatch: (app) => app.setReading('nfc', { scans: [{ tagId: '04A2', at: NOW }] }),

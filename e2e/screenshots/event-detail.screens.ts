@@ -93,6 +93,18 @@ export const scenes: Scene[] = [
       getButton(await chooseTriggerType(page, 'nfc'), 'Scan a tag').click(),
   },
   {
+    ...NEW_EVENT,
+    name: 'trigger-cell-collecting',
+    runSteps: async ({ page }) =>
+      getButton(await chooseTriggerType(page, 'cell'), 'Add the cells here').click(),
+  },
+  {
+    ...NEW_EVENT,
+    name: 'event-permission-prompt',
+    state: { deniedPermissions: ['location', 'backgroundLocation'] },
+    runSteps: ({ page }) => chooseTriggerType(page, 'location'),
+  },
+  {
     ...OFFICE_HOURS,
     name: 'trigger-edit',
     runSteps: ({ page }) => openTrigger(page, 'Connected to Office'),

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Modal } from 'react-native';
 
+import { toEventDraft } from '@/domain/events/event-edits';
 import { getState } from '@/engine/store';
 
 import type { Seed } from '../../dev/fakes/seed-data';
@@ -46,6 +47,16 @@ test('the hardware back button asks before it closes a changed trigger form', as
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('an unchanged form follows a change to the stored event', async () => {
+  const { phone } = await renderEventForm();
+  const { events, triggers } = getState(phone.engine.store).data;
+
+  void phone.engine.saveEvent({ ...toEventDraft(events[0]!, triggers), name: 'Pool' });
+  await advanceTimers();
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pool');
 });
 
 test('the coordinate fields have a keypad with a minus sign', async () => {

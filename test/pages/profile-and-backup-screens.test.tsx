@@ -36,6 +36,17 @@ test('a sound picker that fails is reported', async () => {
   expect(screen.getByText('Could not open the list of sounds')).toBeTruthy();
 });
 
+test('a double tap opens one sound picker', async () => {
+  const pickSound = jest.fn(() => Promise.resolve(null));
+  const pickers = { ...services.pickers, pickSound };
+  await renderApp({ seed, route: '/profile/Work', services: { pickers } });
+
+  fireEvent.press(screen.getByRole('button', { name: /^Ringtone, / }));
+  await pressButton(/^Ringtone, /);
+
+  expect(pickSound).toHaveBeenCalledTimes(1);
+});
+
 test('a failed export is reported', async () => {
   const files = { ...services.files, saveFile: rejectCall };
   await renderApp({ seed, route: '/import-export', services: { files } });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ValueRow } from '@/components/ValueRow';
 import type { SettingWrite } from '@/domain/settings/setting-values';
-import { useSoundTitle } from '@/hooks/useSoundTitle';
+import { useValueName } from '@/hooks/useValueName';
 import { formatSettingValue, getSettingLabel } from '@/text/setting-text';
 import type { Tone } from '@/theme';
 
@@ -10,12 +10,11 @@ type SettingValueRowProps = { write: SettingWrite; description?: string; descrip
 
 /** A setting and its value, read-only. */
 export function SettingValueRow({ write, ...rowProps }: SettingValueRowProps): ReactElement {
-  const isSound = write.key.endsWith('Uri') && write.key !== 'wallpaperUri';
-  const soundTitle = useSoundTitle(isSound ? String(write.value) : null);
+  const { name } = useValueName(write.key, write.value);
   return (
     <ValueRow
       label={getSettingLabel(write.key)}
-      value={formatSettingValue(write, soundTitle ?? undefined)}
+      value={formatSettingValue(write, name)}
       valueTone="primary"
       {...rowProps}
     />

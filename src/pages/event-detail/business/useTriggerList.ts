@@ -40,12 +40,10 @@ export function useTriggerList(control: EventControl, eventId: string): TriggerL
 
   function putTrigger(trigger: Trigger): void {
     onChange(upsertItem(triggers, trigger));
-    setOpenTrigger(null);
   }
 
   function removeTrigger(triggerId: string): void {
     onChange(triggers.filter(({ id }) => id !== triggerId));
-    setOpenTrigger(null);
   }
 
   return {

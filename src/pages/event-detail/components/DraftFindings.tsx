@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { EventDraft } from '@/domain/events/event';
 import { EventFindings } from '@/pages/common/EventFindings';
 
-import type { EventControl } from '../business/useEventForm';
+type DraftFindingsProps = Pick<UseFormReturn<EventDraft>, 'control' | 'setValue'>;
 
-/** A component of its own, because it renders again on a change to any field. */
-export function DraftFindings({ control }: { control: EventControl }): ReactElement {
+/** Watches the form here, so that a keystroke does not render the whole screen. */
+export function DraftFindings({ control, setValue }: DraftFindingsProps): ReactElement {
   const draft = useWatch({ control, compute: (values: EventDraft) => values });
-  return <EventFindings draft={draft} />;
+  return (
+    <EventFindings
+      draft={draft}
+      onFix={({ field, value }) => setValue(field, value, { shouldDirty: true })}
+    />
+  );
 }

@@ -34,9 +34,7 @@ export function FrequentTypeGrid({
           style={styles.tile}
         >
           <Icon name={TRIGGER_TYPE_TEXTS[type].icon} size="lg" tone="accent" />
-          <AppText variant="bodyStrong" style={styles.label}>
-            {TRIGGER_TYPE_TEXTS[type].label}
-          </AppText>
+          <AppText variant="bodyStrong">{TRIGGER_TYPE_TEXTS[type].label}</AppText>
         </Touchable>
       ))}
     </View>
@@ -45,15 +43,20 @@ export function FrequentTypeGrid({
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+    grid: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      rowGap: spacing.gap,
+    },
     tile: {
-      flexGrow: 1,
-      flexBasis: '30%',
+      // Three fit in a line. At a large font size a tile grows with its label.
+      minWidth: '31.5%',
       alignItems: 'center',
       gap: spacing.xs,
       paddingVertical: spacing.row,
+      paddingHorizontal: spacing.sm,
       borderRadius: radii.card,
       backgroundColor: colors.subtle,
     },
-    label: { textAlign: 'center' },
   });

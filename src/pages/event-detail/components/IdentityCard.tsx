@@ -33,7 +33,7 @@ export function IdentityCard({ control, eventId, matches }: IdentityCardProps): 
           render={({ field, fieldState }) => (
             <NameField
               ref={field.ref}
-              placeholder="Name this event"
+              placeholder="Event name"
               value={field.value}
               error={fieldState.error?.message}
               onChangeText={field.onChange}

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { SectionLabel } from '@/components/SectionLabel';
 import { useTriggerPreviews } from '@/hooks/useTriggerPreviews';
 
 import type { EventControl } from '../business/useEventForm';
@@ -24,7 +25,11 @@ export function LiveSections({ control, eventId }: LiveSectionsProps): ReactElem
         eventId={eventId}
         matches={previews.map(({ match }) => match)}
       />
-      <MatchModeHeader control={control} />
+      {triggers.length > 1 ? (
+        <MatchModeHeader control={control} />
+      ) : (
+        <SectionLabel>When</SectionLabel>
+      )}
       <TriggerList control={control} eventId={eventId} previews={previews} />
     </>
   );

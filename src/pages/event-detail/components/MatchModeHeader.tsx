@@ -33,7 +33,7 @@ export function MatchModeHeader({ control }: { control: EventControl }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   control: { minWidth: sizes.touchTarget * 3 },
-  heading: { flex: 1, paddingHorizontal: spacing.xs },
+  heading: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs },
 });

@@ -65,7 +65,7 @@ export function TriggerList({ control, eventId, previews }: TriggerListProps): R
           key={openTrigger.id}
           initialTrigger={openTrigger}
           onDone={list.putTrigger}
-          onCancel={() => list.setOpenTrigger(null)}
+          onClosed={() => list.setOpenTrigger(null)}
           onRemove={
             indexById(triggers).has(openTrigger.id)
               ? () => list.removeTrigger(openTrigger.id)

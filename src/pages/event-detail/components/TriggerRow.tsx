@@ -8,7 +8,7 @@ import { WarningBadge } from '@/components/WarningBadge';
 import type { TriggerPreview } from '@/domain/evaluation/trigger-preview';
 import type { Trigger } from '@/domain/triggers/trigger';
 import { formatTrigger, TRIGGER_TYPE_TEXTS, type TriggerTextContext } from '@/text/trigger-text';
-import { type Palette, spacing, useThemedStyles } from '@/theme';
+import { type Palette, spacing, useIsLargeText, useThemedStyles } from '@/theme';
 
 import { useTriggerStatus } from '../business/useTriggerStatus';
 import { GrantLink } from './GrantLink';
@@ -34,6 +34,8 @@ export function TriggerRow({
   const styles = useThemedStyles(createStyles);
   const status = useTriggerStatus(preview, textContext);
   const title = formatTrigger(trigger, textContext);
+  // Large text needs the width, unless the tile carries a warning.
+  const hasTile = !useIsLargeText() || status.tone === 'warning';
   const titleTone = trigger.enabled ? 'primary' : 'secondary';
 
   return (
@@ -45,14 +47,16 @@ export function TriggerRow({
         aria-label={`${title}, ${status.text}`}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
-      <View style={styles.inert}>
-        <IconTile icon={TRIGGER_TYPE_TEXTS[trigger.type].icon} tone={titleTone} />
-        {status.tone === 'warning' && (
-          <View style={styles.badge}>
-            <WarningBadge label={status.text} />
-          </View>
-        )}
-      </View>
+      {hasTile && (
+        <View style={styles.inert}>
+          <IconTile icon={TRIGGER_TYPE_TEXTS[trigger.type].icon} tone={titleTone} />
+          {status.tone === 'warning' && (
+            <View style={styles.badge}>
+              <WarningBadge label={status.text} />
+            </View>
+          )}
+        </View>
+      )}
       <View style={styles.text}>
         <View aria-hidden style={styles.inert}>
           <AppText variant="rowTitle" tone={titleTone}>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { FormScreen } from '@/components/FormScreen';
+import type { EventDraft } from '@/domain/events/event';
 import { EventMenu } from '@/pages/common/EventMenu';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
 import { useIsWideLayout } from '@/theme';
@@ -11,13 +12,11 @@ import { DraftFindings } from '../components/DraftFindings';
 import { LiveSections } from '../components/LiveSections';
 import { PrecedenceSection } from '../components/PrecedenceSection';
 
-type EventFormProps = { eventId: string; isNew: boolean };
+type EventFormProps = { initialDraft: EventDraft; isNew: boolean };
 
-export function EventForm({ eventId, isNew }: EventFormProps): ReactElement {
-  const { control, saveEvent, isSaving, saveError, closeWithoutAsking, dialogs } = useEventForm(
-    eventId,
-    isNew,
-  );
+export function EventForm({ initialDraft, isNew }: EventFormProps): ReactElement {
+  const form = useEventForm(initialDraft, isNew);
+  const { control, setValue } = form;
   const isWide = useIsWideLayout();
   const closeScreen = useCloseScreen();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -27,24 +26,25 @@ export function EventForm({ eventId, isNew }: EventFormProps): ReactElement {
       <FormScreen
         title={isNew ? 'New event' : 'Edit event'}
         isPane={isWide}
-        isSaving={isSaving}
-        error={saveError}
+        isSaving={form.isSaving}
+        error={form.saveError}
         onBack={closeScreen}
-        onSave={saveEvent}
+        onSave={form.submitForm}
         onOpenMenu={isNew ? undefined : () => setIsMenuOpen(true)}
       >
-        <LiveSections control={control} eventId={eventId} />
-        <DraftFindings control={control} />
+        <LiveSections control={control} eventId={initialDraft.id} />
+        <DraftFindings control={control} setValue={setValue} />
         <ActionsSection control={control} />
         <PrecedenceSection control={control} />
       </FormScreen>
       <EventMenu
-        eventId={eventId}
+        eventId={initialDraft.id}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        onDeleted={closeWithoutAsking}
+        onDeleted={form.closeWithoutAsking}
       />
-      {dialogs}
+      {form.guardDialog}
+      {form.permissionDialog}
     </>
   );
 }

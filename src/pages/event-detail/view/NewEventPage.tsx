@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { createEventDraft } from '@/domain/events/event';
 import { useApp } from '@/hooks/useApp';
 
 import { EventForm } from './EventForm';
 
 export function NewEventPage(): ReactElement {
-  // Every save of this form uses one id, so repeating it creates one event.
-  const [eventId] = useState(useApp().services.createId);
-  return <EventForm eventId={eventId} isNew />;
+  const { services } = useApp();
+  // The id is fixed while the form is open, so a repeated save replaces the first one.
+  const [draft] = useState(() => createEventDraft(services.createId()));
+  return <EventForm initialDraft={draft} isNew />;
 }

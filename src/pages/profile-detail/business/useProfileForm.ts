@@ -1,56 +1,23 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { type Control, useForm, useFormState } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useFormState } from 'react-hook-form';
 
 import type { ProfileDraft } from '@/domain/profiles/profile';
 import { createProfileFormSchema } from '@/domain/profiles/profile-form-schema';
 import { useApp } from '@/hooks/useApp';
 import { useEngineState } from '@/hooks/useEngineState';
-import { useLeaveGuard } from '@/pages/common/useLeaveGuard';
+import { type DraftForm, useDraftForm } from '@/pages/common/useDraftForm';
 
-type ProfileFormState = {
-  control: Control<ProfileDraft>;
-  saveProfile: () => void;
-  isSaving: boolean;
-  /** Shown beside Save. */
-  saveError: string | undefined;
-  guardDialog: ReactElement;
-  closeWithoutAsking: () => void;
-};
-
-export function useProfileForm(initialDraft: ProfileDraft): ProfileFormState {
+export function useProfileForm(initialDraft: ProfileDraft): DraftForm<ProfileDraft> {
   const { engine } = useApp();
   const profiles = useEngineState((state) => state.data.profiles);
-  const { control, handleSubmit, reset } = useForm<ProfileDraft>({
-    defaultValues: initialDraft,
-    mode: 'onChange',
+  const form = useDraftForm({
+    initialDraft,
     resolver: zodResolver(createProfileFormSchema(profiles)),
+    saveDraft: (draft) => engine.saveProfile(draft),
   });
-  const { isDirty, isSubmitting, isSubmitted, errors } = useFormState({ control });
-  const { guardDialog, closeWithoutAsking } = useLeaveGuard(isDirty);
-  const [writeError, setWriteError] = useState<string>();
-
-  // An import can change the profile while its form is open in the tablet's pane.
-  const resetUnlessDirty = useEffectEvent((draft: ProfileDraft) => {
-    if (!isDirty) reset(draft);
-  });
-  useEffect(() => resetUnlessDirty(initialDraft), [initialDraft]);
-
-  async function saveDraft(draft: ProfileDraft): Promise<void> {
-    setWriteError(undefined);
-    const result = await engine.saveProfile(draft);
-    if (result.status === 'saved') closeWithoutAsking();
-    else setWriteError(result.status === 'rejected' ? result.message : 'Could not save');
-  }
+  const { isSubmitted, errors } = useFormState({ control: form.control });
 
   // Save scrolls to an invalid name by focusing it; the source row cannot take focus.
   const isSourceBlocking = isSubmitted && errors.sourceProfileId !== undefined;
-  return {
-    control,
-    saveProfile: () => void handleSubmit(saveDraft)(),
-    isSaving: isSubmitting,
-    saveError: isSourceBlocking ? 'Choose another source profile' : writeError,
-    guardDialog,
-    closeWithoutAsking,
-  };
+  return isSourceBlocking ? { ...form, saveError: 'Choose another source profile' } : form;
 }

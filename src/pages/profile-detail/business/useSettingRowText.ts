@@ -1,10 +1,10 @@
 import type { ValueRowProps } from '@/components/ValueRow';
 import type { InheritedSetting } from '@/domain/profiles/inherited-settings';
 import type { SettingKey, SettingValue } from '@/domain/settings/setting-values';
+import { useValueName } from '@/hooks/useValueName';
 import { formatSettingValue, getSettingLabel } from '@/text/setting-text';
 
 import { NO_CHANGE_TEXT } from './group-summary';
-import { useValueName } from './useValueName';
 
 export type SettingRowText = {
   row: Pick<ValueRowProps, 'label' | 'value' | 'valueTone' | 'description' | 'descriptionTone'>;

@@ -8,12 +8,12 @@ import { ProfileChoiceRow } from '@/pages/common/ProfileChoiceRow';
 
 import { NameAndIconRow } from './NameAndIconRow';
 
-type IdentityCardProps = { control: Control<ProfileDraft>; profileId: string };
+type IdentityCardProps = { control: Control<ProfileDraft>; profileId: string; isNew: boolean };
 
-export function IdentityCard({ control, profileId }: IdentityCardProps): ReactElement {
+export function IdentityCard({ control, profileId, isNew }: IdentityCardProps): ReactElement {
   return (
     <CardList>
-      <NameAndIconRow control={control} />
+      <NameAndIconRow control={control} isNew={isNew} />
       <Controller
         control={control}
         name="sourceProfileId"

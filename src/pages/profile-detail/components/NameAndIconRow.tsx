@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type Control, Controller, useController } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -9,31 +9,38 @@ import { Touchable } from '@/components/Touchable';
 import type { ProfileDraft } from '@/domain/profiles/profile';
 import { sizes, spacing } from '@/theme';
 
+import { suggestIcon } from '../business/suggest-icon';
 import { AppearanceSheet } from './AppearanceSheet';
 
-export function NameAndIconRow({ control }: { control: Control<ProfileDraft> }): ReactElement {
+type NameAndIconRowProps = { control: Control<ProfileDraft>; isNew: boolean };
+
+export function NameAndIconRow({ control, isNew }: NameAndIconRowProps): ReactElement {
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState,
+  } = useController({ control, name: 'name' });
   const { field: icon } = useController({ control, name: 'icon' });
   const { field: color } = useController({ control, name: 'color' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
+
+  function changeName(newName: string): void {
+    const isIconSuggested = isNew && icon.value === suggestIcon(name.value);
+    if (isIconSuggested) icon.onChange(suggestIcon(newName));
+    name.onChange(newName);
+  }
 
   return (
     <View style={styles.row}>
       <Touchable aria-label="Change icon" onPress={openSheet}>
         <ProfileIcon icon={icon.value} color={color.value} size="lg" />
       </Touchable>
-      <Controller
-        control={control}
-        name="name"
-        render={({ field, fieldState }) => (
-          <NameField
-            ref={field.ref}
-            placeholder="Profile name"
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+      <NameField
+        ref={nameRef}
+        placeholder="Profile name"
+        value={name.value}
+        onChangeText={changeName}
+        error={fieldState.error?.message}
       />
       <Touchable aria-label="Icon & colour" onPress={openSheet} style={styles.pill}>
         <Badge label="Icon & colour" />

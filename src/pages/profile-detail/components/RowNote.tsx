@@ -14,10 +14,12 @@ type RowNoteProps = { tone: keyof typeof ICONS; text: string; action?: ButtonPro
 export function RowNote({ tone, text, action }: RowNoteProps): ReactElement {
   return (
     <View style={[styles.note, !action && styles.withoutAction]}>
-      <Icon name={ICONS[tone]} size="sm" tone={tone} />
-      <AppText variant="secondary" tone={tone} style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.message}>
+        <Icon name={ICONS[tone]} size="sm" tone={tone} />
+        <AppText variant="secondary" tone={tone} style={styles.text}>
+          {text}
+        </AppText>
+      </View>
       {action && <Button {...action} variant="secondary" size="compact" />}
     </View>
   );
@@ -26,12 +28,22 @@ export function RowNote({ tone, text, action }: RowNoteProps): ReactElement {
 const styles = StyleSheet.create({
   note: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     marginTop: -spacing.sm,
     paddingHorizontal: spacing.row,
     paddingBottom: spacing.xs,
   },
   withoutAction: { paddingBottom: spacing.row },
+  // The button drops below the message when it would take more than the rest of the line.
+  message: {
+    flexGrow: 1,
+    flexBasis: '62%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flex: 1 },
 });

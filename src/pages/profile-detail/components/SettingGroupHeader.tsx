@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { WarningBadge } from '@/components/WarningBadge';
+import { spacing } from '@/theme';
 
 import type { GroupSummary } from '../business/group-summary';
 import type { SettingGroup } from '../business/setting-groups';
@@ -34,15 +35,15 @@ export function SettingGroupHeader({
     >
       <Row>
         <Icon name={icon} tone="secondary" />
-        <AppText variant="rowTitle" style={styles.title}>
-          {title}
-        </AppText>
-        {hasWarning && <WarningBadge label={WARNING_LABEL} />}
-        <View style={styles.summary}>
+        <View style={styles.text}>
+          <AppText variant="rowTitle" style={styles.title}>
+            {title}
+          </AppText>
+          {hasWarning && <WarningBadge label={WARNING_LABEL} />}
           {hasOwnValues ? (
             <Badge label={text} tone="accent" />
           ) : (
-            <AppText tone="secondary" numberOfLines={1}>
+            <AppText tone="secondary" numberOfLines={1} style={styles.summary}>
               {text}
             </AppText>
           )}
@@ -53,4 +54,14 @@ export function SettingGroupHeader({
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 }, summary: { maxWidth: '40%' } });
+const styles = StyleSheet.create({
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  summary: { maxWidth: '100%' },
+});

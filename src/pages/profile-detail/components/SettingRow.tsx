@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { SettingKey, SettingValue } from '@/domain/settings/setting-values';
+import { ClearableRow } from '@/pages/common/ClearableRow';
 import { SKIP_REASON_LABELS } from '@/text/setting-text';
 
 import { useSettingRowText } from '../business/useSettingRowText';
 import type { SettingsField } from '../business/useSettingsField';
-import { ClearableRow } from './controls/ClearableRow';
 import type { SettingControl } from './controls/setting-control';
 import { SETTING_CONTROLS } from './controls/setting-controls';
 import { SettingProblemNote } from './SettingProblemNote';

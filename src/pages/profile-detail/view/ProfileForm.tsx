@@ -14,8 +14,8 @@ import { SettingGroups } from '../components/SettingGroups';
 type ProfileFormProps = { initialDraft: ProfileDraft; isNew: boolean };
 
 export function ProfileForm({ initialDraft, isNew }: ProfileFormProps): ReactElement {
-  const { control, saveProfile, isSaving, saveError, guardDialog, closeWithoutAsking } =
-    useProfileForm(initialDraft);
+  const form = useProfileForm(initialDraft);
+  const { control, setValue } = form;
   const closeScreen = useCloseScreen();
   const isWide = useIsWideLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -26,24 +26,22 @@ export function ProfileForm({ initialDraft, isNew }: ProfileFormProps): ReactEle
         title={isNew ? 'New profile' : 'Edit profile'}
         isPane={isWide}
         onBack={closeScreen}
-        onSave={saveProfile}
-        isSaving={isSaving}
-        error={saveError}
+        onSave={form.submitForm}
+        isSaving={form.isSaving}
+        error={form.saveError}
         onOpenMenu={isNew ? undefined : () => setIsMenuOpen(true)}
       >
-        <IdentityCard control={control} profileId={initialDraft.id} />
-        <DraftFindings control={control} />
+        <IdentityCard control={control} profileId={initialDraft.id} isNew={isNew} />
+        <DraftFindings control={control} setValue={setValue} />
         <SettingGroups control={control} />
       </FormScreen>
-      {!isNew && (
-        <ProfileMenu
-          profileId={initialDraft.id}
-          isOpen={isMenuOpen}
-          onClose={() => setIsMenuOpen(false)}
-          onDeleted={closeWithoutAsking}
-        />
-      )}
-      {guardDialog}
+      <ProfileMenu
+        profileId={initialDraft.id}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        onDeleted={form.closeWithoutAsking}
+      />
+      {form.guardDialog}
     </>
   );
 }

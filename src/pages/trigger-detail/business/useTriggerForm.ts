@@ -15,6 +15,7 @@ type TriggerForm = {
   submitForm: () => void;
 };
 
+/** Uses plain state: react-hook-form's typed field paths cannot narrow the union of 17 `params`. */
 export function useTriggerForm(
   initialTrigger: Trigger,
   onSubmit: (trigger: Trigger) => void,

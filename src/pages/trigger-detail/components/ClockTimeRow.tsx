@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { showError } from '@/components/toast';
 import { ValueRow } from '@/components/ValueRow';
 import { useApp } from '@/hooks/useApp';
 import { useLocale } from '@/hooks/useLocale';
+import { useSystemDialog } from '@/pages/common/useSystemDialog';
 import { formatClockTime } from '@/text/time-text';
 
 type ClockTimeRowProps = {
@@ -21,13 +21,10 @@ export function ClockTimeRow({
 }: ClockTimeRowProps): ReactElement {
   const { pickers } = useApp().services;
   const locale = useLocale();
-
-  function pickTime(): void {
-    pickers.pickTime(clockTime).then(
-      (pickedTime) => pickedTime && onChange(pickedTime),
-      () => showError('Could not open the clock'),
-    );
-  }
+  const pickTime = useSystemDialog(async () => {
+    const pickedTime = await pickers.pickTime(clockTime);
+    if (pickedTime !== null) onChange(pickedTime);
+  }, 'Could not open the clock');
 
   return (
     <ValueRow

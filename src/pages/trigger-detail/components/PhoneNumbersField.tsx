@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { CardSection } from '@/components/CardSection';
-import { showError } from '@/components/toast';
 import { phoneNumberSchema } from '@/domain/common-schemas';
 import { useApp } from '@/hooks/useApp';
+import { useSystemDialog } from '@/pages/common/useSystemDialog';
+import type { PickedContact } from '@/ports/pickers';
 
 import { useTextList } from '../business/useTextList';
 import { TextListField } from './TextListField';
@@ -25,17 +26,29 @@ export function PhoneNumbersField({
 }: PhoneNumbersFieldProps): ReactElement {
   const { pickers } = useApp().services;
   const list = useTextList(phoneNumbers, phoneNumberSchema, onChange);
+  // A trigger stores numbers only, so the names last until the form closes.
+  const [contacts, setContacts] = useState<PickedContact[]>([]);
 
-  function pickContact(): void {
-    pickers.pickContact().then(
-      (contact) => contact && list.addValue(contact.phoneNumber),
-      () => showError('Could not open your contacts'),
-    );
+  const pickContact = useSystemDialog(async () => {
+    const contact = await pickers.pickContact();
+    if (contact === null) return;
+    setContacts([...contacts, contact]);
+    list.addValue(contact.phoneNumber);
+  }, 'Could not open your contacts');
+
+  function formatLabel(phoneNumber: string): string {
+    const name = contacts.find((contact) => contact.phoneNumber === phoneNumber)?.name;
+    return name && name !== phoneNumber ? `${name} (${phoneNumber})` : phoneNumber;
   }
 
   return (
     <CardSection>
-      <TextListField {...fieldProps} list={list} emptyHint="Leave it empty to match anyone." />
+      <TextListField
+        {...fieldProps}
+        list={list}
+        formatLabel={formatLabel}
+        emptyHint="Leave it empty to match anyone."
+      />
       <Button
         label="Choose a contact"
         icon="person-add"

@@ -11,6 +11,7 @@ type TextListFieldProps = {
   label: string;
   /** Shown while the list is empty. */
   emptyHint: string;
+  formatLabel?: (value: string) => string;
   inputMode?: 'tel' | 'text';
   error?: string;
 };
@@ -19,6 +20,7 @@ export function TextListField({
   list,
   label,
   emptyHint,
+  formatLabel,
   inputMode,
   error,
 }: TextListFieldProps): ReactElement {
@@ -37,7 +39,11 @@ export function TextListField({
         error={list.textError ?? error}
         hint={list.addedValues.length === 0 && !hasText ? emptyHint : undefined}
       />
-      <RemovableChips values={list.addedValues} onRemove={list.removeValue} />
+      <RemovableChips
+        values={list.addedValues}
+        formatLabel={formatLabel}
+        onRemove={list.removeValue}
+      />
       {hasText && (
         <Button
           label="Add to the list"

@@ -17,40 +17,48 @@ import { TriggerSummaryCard } from '../components/TriggerSummaryCard';
 type TriggerDetailPageProps = {
   initialTrigger: Trigger;
   onDone: (trigger: Trigger) => void;
-  onCancel: () => void;
   /** Absent for a trigger that the event does not have yet. */
   onRemove?: () => void;
+  /** Called when the form has gone, whichever way it was left. */
+  onClosed: () => void;
 };
 
 /** A modal rather than a route, because it edits part of an event's unsaved draft. */
 export function TriggerDetailPage({
   initialTrigger,
   onDone,
-  onCancel,
   onRemove,
+  onClosed,
 }: TriggerDetailPageProps): ReactElement {
-  const { trigger, setTrigger, isDirty, isValid, errors, submitForm } = useTriggerForm(
-    initialTrigger,
-    onDone,
-  );
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const [status, setStatus] = useState<'editing' | 'confirmingDiscard' | 'closing'>('editing');
+  const form = useTriggerForm(initialTrigger, (validTrigger) => {
+    onDone(validTrigger);
+    setStatus('closing');
+  });
+  const { trigger, setTrigger, errors } = form;
   const title = `${TRIGGER_TYPE_TEXTS[trigger.type].label} trigger`;
+  const requestClose = (): void => setStatus(form.isDirty ? 'confirmingDiscard' : 'closing');
 
-  function requestClose(): void {
-    if (isDirty) setIsDiscardOpen(true);
-    else onCancel();
+  function removeTrigger(): void {
+    onRemove?.();
+    setStatus('closing');
   }
 
   return (
-    <FormModal title={title} onClose={requestClose}>
+    <FormModal
+      title={title}
+      isOpen={status !== 'closing'}
+      onRequestClose={requestClose}
+      onClosed={onClosed}
+    >
       <FormScreen
         title={title}
         saveLabel="Done"
         error={isEmpty(errors) ? undefined : 'Check the marked fields'}
         onBack={requestClose}
-        onSave={submitForm}
+        onSave={form.submitForm}
       >
-        <TriggerSummaryCard trigger={trigger} isValid={isValid} />
+        <TriggerSummaryCard trigger={trigger} isValid={form.isValid} />
         <TriggerParamsFields trigger={trigger} errors={errors} onChange={setTrigger} />
         <CardList>
           <ToggleRow
@@ -61,13 +69,13 @@ export function TriggerDetailPage({
           />
         </CardList>
         {onRemove && (
-          <Button label="Remove trigger" icon="trash" variant="danger" onPress={onRemove} />
+          <Button label="Remove trigger" icon="trash" variant="danger" onPress={removeTrigger} />
         )}
       </FormScreen>
       <DiscardDialog
-        isOpen={isDiscardOpen}
-        onDiscard={onCancel}
-        onKeepEditing={() => setIsDiscardOpen(false)}
+        isOpen={status === 'confirmingDiscard'}
+        onDiscard={() => setStatus('closing')}
+        onKeepEditing={() => setStatus('editing')}
       />
     </FormModal>
   );

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { OptionSheet } from '@/components/OptionSheet';
 import { useCatalog } from '@/hooks/useCatalog';
+import { ClearableRow } from '@/pages/common/ClearableRow';
 
-import { ClearableRow } from './ClearableRow';
 import type { SettingControlProps } from './setting-control';
 
 export function AppControl({ row, value, onChange }: SettingControlProps<string>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const apps = useCatalog('apps');
+  const apps = useCatalog('apps', isOpen);
   return (
     <>
       <ClearableRow

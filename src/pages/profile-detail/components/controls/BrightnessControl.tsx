@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ToggleRow } from '@/components/ToggleRow';
 import type { SettingValue } from '@/domain/settings/setting-values';
+import { ClearableRow } from '@/pages/common/ClearableRow';
 
-import { ClearableRow } from './ClearableRow';
 import { INITIAL_PERCENT, PercentControl } from './PercentControl';
 import type { SettingControlProps } from './setting-control';
 

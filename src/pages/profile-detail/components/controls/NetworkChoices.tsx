@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
+import union from 'lodash/union';
 
 import { Banner } from '@/components/Banner';
 import { IconTile } from '@/components/IconTile';
 import { OptionRow } from '@/components/OptionRow';
 import { useAccess } from '@/hooks/useAccess';
+import { useVisibleNetworks } from '@/hooks/useVisibleNetworks';
 import { useGrantPermissions } from '@/pages/common/useGrantPermissions';
-
-import { useWifiReading } from '../../business/useWifiReading';
 
 type NetworkChoicesProps = { value: string | undefined; onChoose: (ssid: string) => void };
 
 /** The chosen network, the connected one and those in range. */
 export function NetworkChoices({ value, onChoose }: NetworkChoicesProps): ReactElement {
-  const reading = useWifiReading();
+  const networks = useVisibleNetworks();
   const { missingPermissions } = useAccess().getTriggerAccess('wifi');
   const grantPermissions = useGrantPermissions();
-  const ssids = uniq(compact([value, reading?.connectedSsid, ...(reading?.nearbySsids ?? [])]));
+  const ssids = union(value ? [value] : [], networks.ssids);
 
   return (
     <>
@@ -37,7 +35,7 @@ export function NetworkChoices({ value, onChoose }: NetworkChoicesProps): ReactE
               option={{
                 value: ssid,
                 label: ssid,
-                description: ssid === reading?.connectedSsid ? 'Connected now' : undefined,
+                description: ssid === networks.connectedSsid ? 'Connected now' : undefined,
                 leading: <IconTile icon="wifi" />,
               }}
               isSelected={ssid === value}

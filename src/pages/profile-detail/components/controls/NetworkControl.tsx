@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { Sheet } from '@/components/Sheet';
+import { ClearableRow } from '@/pages/common/ClearableRow';
 
-import { ClearableRow } from './ClearableRow';
 import { NetworkChoices } from './NetworkChoices';
 import { NetworkNameForm } from './NetworkNameForm';
 import type { SettingControlProps } from './setting-control';

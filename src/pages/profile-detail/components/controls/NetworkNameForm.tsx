@@ -10,7 +10,7 @@ export function NetworkNameForm({ onChoose }: { onChoose: (ssid: string) => void
   const [error, setError] = useState<string>();
 
   function submitName(): void {
-    const result = ssidSchema.safeParse(name);
+    const result = ssidSchema.safeParse(name.trim());
     if (result.success) onChoose(result.data);
     else setError(result.error.issues[0]?.message);
   }
@@ -20,7 +20,7 @@ export function NetworkNameForm({ onChoose }: { onChoose: (ssid: string) => void
       <TextField
         label="Another network"
         placeholder="Network name"
-        hint="Capital letters matter"
+        hint="Capitals matter."
         autoCapitalize="none"
         autoCorrect={false}
         value={name}

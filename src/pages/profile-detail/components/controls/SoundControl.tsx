@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { showError } from '@/components/toast';
-import { useApp } from '@/hooks/useApp';
+import { SoundChoiceRow } from '@/pages/common/SoundChoiceRow';
 import type { SoundKind } from '@/ports/pickers';
 
-import { ClearableRow } from './ClearableRow';
 import type { SettingControlProps } from './setting-control';
 
 export function SoundControl({
@@ -14,20 +12,13 @@ export function SoundControl({
   onChange,
   kind,
 }: SettingControlProps<string> & { kind: SoundKind }): ReactElement {
-  const { pickers } = useApp().services;
-
-  function pickSound(): void {
-    pickers.pickSound(kind, value ?? inheritedValue ?? null).then(
-      (uri) => uri !== null && onChange(uri),
-      () => showError('Could not open the list of sounds'),
-    );
-  }
-
   return (
-    <ClearableRow
+    <SoundChoiceRow
       {...row}
+      kind={kind}
+      currentUri={value ?? inheritedValue ?? null}
       isSet={value !== undefined}
-      onPress={pickSound}
+      onPick={onChange}
       onClear={() => onChange(undefined)}
     />
   );

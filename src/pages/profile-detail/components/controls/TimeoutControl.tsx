@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { DurationSheet } from '@/components/DurationSheet';
 import { scalarSettingSchemas } from '@/domain/settings/profile-settings';
+import { ClearableRow } from '@/pages/common/ClearableRow';
 import { formatDuration } from '@/text/time-text';
 
-import { ClearableRow } from './ClearableRow';
 import type { SettingControlProps } from './setting-control';
 
 const MIN_TIMEOUT_SEC = scalarSettingSchemas.screenTimeoutSec.minValue ?? 0;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
-import { showError } from '@/components/toast';
 import { useApp } from '@/hooks/useApp';
+import { ClearableRow } from '@/pages/common/ClearableRow';
+import { useSystemDialog } from '@/pages/common/useSystemDialog';
 import { radii } from '@/theme';
 
-import { ClearableRow } from './ClearableRow';
 import type { SettingControlProps } from './setting-control';
 
 export function WallpaperControl({
@@ -15,13 +15,10 @@ export function WallpaperControl({
   onChange,
 }: SettingControlProps<string>): ReactElement {
   const { pickers } = useApp().services;
-
-  function pickImage(): void {
-    pickers.pickImage().then(
-      (uri) => uri !== null && onChange(uri),
-      () => showError('Could not use that picture'),
-    );
-  }
+  const pickImage = useSystemDialog(async () => {
+    const uri = await pickers.pickImage();
+    if (uri !== null) onChange(uri);
+  }, 'Could not use that picture');
 
   // The tile shows while the picture loads, and when it is missing.
   const thumbnail = value !== undefined && (

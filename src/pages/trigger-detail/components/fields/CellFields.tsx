@@ -11,7 +11,6 @@ import { FieldGroup } from '../FieldGroup';
 import { RemovableChips } from '../RemovableChips';
 import type { FieldsProps } from './fields-props';
 
-const NO_REQUESTS: SourceRequest<'cell'>[] = [];
 const CELL_REQUESTS: SourceRequest<'cell'>[] = [{ type: 'cell', params: { cellIds: [] } }];
 
 const HINTS = {
@@ -23,21 +22,23 @@ const HINTS = {
 export function CellFields({ params, onChange, errors }: FieldsProps<'cell'>): ReactElement {
   const grantAccess = useGrantTriggerAccess('cell');
   const [isCollecting, setIsCollecting] = useState(false);
-  const [hasSignal, setHasSignal] = useState(true);
+  const [currentCellId, setCurrentCellId] = useState<string | null>(null);
+  const addCell = (cellId: string): void => onChange({ cellIds: union(params.cellIds, [cellId]) });
 
-  useSourceListener(isCollecting ? CELL_REQUESTS : NO_REQUESTS, (state) => {
+  useSourceListener(CELL_REQUESTS, (state) => {
     const cellId = state.status === 'available' ? state.reading.cellId : null;
-    setHasSignal(cellId !== null);
-    if (cellId !== null) onChange({ cellIds: union(params.cellIds, [cellId]) });
+    setCurrentCellId(cellId);
+    if (isCollecting && cellId !== null) addCell(cellId);
     if (state.status === 'denied' || state.status === 'unsupported') setIsCollecting(false);
   });
 
-  async function startCollecting(): Promise<void> {
-    await grantAccess();
+  function startCollecting(): void {
     setIsCollecting(true);
+    if (currentCellId !== null) addCell(currentCellId);
+    else void grantAccess();
   }
 
-  const collectingHint = hasSignal ? HINTS.collecting : HINTS.noSignal;
+  const collectingHint = currentCellId === null ? HINTS.noSignal : HINTS.collecting;
 
   return (
     <CardList>
@@ -48,7 +49,9 @@ export function CellFields({ params, onChange, errors }: FieldsProps<'cell'>): R
       >
         <RemovableChips
           values={params.cellIds}
-          formatLabel={(_cellId, index) => `Cell ${index + 1}`}
+          formatLabel={(cellId, index) =>
+            `Cell ${index + 1}${cellId === currentCellId ? ' (here now)' : ''}`
+          }
           onRemove={(cellId) => onChange({ cellIds: without(params.cellIds, cellId) })}
         />
         {isCollecting ? (
@@ -63,7 +66,7 @@ export function CellFields({ params, onChange, errors }: FieldsProps<'cell'>): R
             label="Add the cells here"
             icon="cellular"
             variant="secondary"
-            onPress={() => void startCollecting()}
+            onPress={startCollecting}
           />
         )}
       </FieldGroup>

@@ -1,6 +1,6 @@
 import union from 'lodash/union';
 import without from 'lodash/without';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
@@ -22,17 +22,22 @@ const IS_TIMED_OPTIONS = [
 ];
 
 export function NfcFields({ params, onChange, errors }: FieldsProps<'nfc'>): ReactElement {
-  const { isScanning, startScan, cancelScan, error } = useNfcScan((tagId) =>
-    onChange({ tagIds: union(params.tagIds, [tagId]) }),
-  );
+  const [scannedTagId, setScannedTagId] = useState<string>();
+  const { isScanning, startScan, cancelScan, error } = useNfcScan((tagId) => {
+    setScannedTagId(tagId);
+    onChange({ tagIds: union(params.tagIds, [tagId]) });
+  });
+  const hint = params.tagIds.length > 0 ? 'Scan a tag again to see which one it is.' : undefined;
 
   return (
     <>
       <CardList>
-        <FieldGroup label="Tags" error={error ?? errors.tagIds}>
+        <FieldGroup label="Tags" hint={hint} error={error ?? errors.tagIds}>
           <RemovableChips
             values={params.tagIds}
-            formatLabel={(_tagId, index) => `Tag ${index + 1}`}
+            formatLabel={(tagId, index) =>
+              `Tag ${index + 1}${tagId === scannedTagId ? ' (just scanned)' : ''}`
+            }
             onRemove={(tagId) => onChange({ tagIds: without(params.tagIds, tagId) })}
           />
           <Button label="Scan a tag" icon="scan" variant="secondary" onPress={startScan} />

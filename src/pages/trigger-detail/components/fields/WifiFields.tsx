@@ -1,14 +1,11 @@
-import compact from 'lodash/compact';
 import difference from 'lodash/difference';
-import uniq from 'lodash/uniq';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { CardList } from '@/components/CardList';
 import { CardSection } from '@/components/CardSection';
 import { Chip } from '@/components/Chip';
 import { ssidSchema } from '@/domain/common-schemas';
-import type { WifiReading } from '@/domain/triggers/wifi';
-import { type SourceRequest, useSourceListener } from '@/hooks/useSourceListener';
+import { useVisibleNetworks } from '@/hooks/useVisibleNetworks';
 
 import { useTextList } from '../../business/useTextList';
 import { FieldGroup } from '../FieldGroup';
@@ -23,20 +20,10 @@ const MODE_OPTIONS = [
   { value: 'notConnected', label: 'Not connected' },
 ] as const;
 
-/** The `nearby` mode makes the source scan. */
-const SCAN_REQUESTS: SourceRequest<'wifi'>[] = [
-  { type: 'wifi', params: { ssids: [], mode: 'nearby' } },
-];
-
 export function WifiFields({ params, onChange, errors }: FieldsProps<'wifi'>): ReactElement {
   const list = useTextList(params.ssids, ssidSchema, (ssids) => onChange({ ssids }));
-  const [reading, setReading] = useState<WifiReading | null>(null);
-  useSourceListener(SCAN_REQUESTS, (state) =>
-    setReading(state.status === 'available' ? state.reading : null),
-  );
-
-  const visibleSsids = uniq(compact([reading?.connectedSsid, ...(reading?.nearbySsids ?? [])]));
-  const suggestedSsids = difference(visibleSsids, list.addedValues);
+  const networks = useVisibleNetworks();
+  const suggestedSsids = difference(networks.ssids, list.addedValues);
 
   return (
     <CardList>
@@ -60,7 +47,7 @@ export function WifiFields({ params, onChange, errors }: FieldsProps<'wifi'>): R
             {suggestedSsids.map((ssid) => (
               <Chip
                 key={ssid}
-                label={ssid === reading?.connectedSsid ? `${ssid} (connected)` : ssid}
+                label={ssid === networks.connectedSsid ? `${ssid} (connected)` : ssid}
                 accessibilityLabel={`Add ${ssid}`}
                 icon="add"
                 onPress={() => list.addValue(ssid)}

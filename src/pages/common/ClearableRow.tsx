@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { ValueRow, type ValueRowProps } from '@/components/ValueRow';
 import { spacing } from '@/theme';
 
-type ClearableRowProps = ValueRowProps & { isSet: boolean; onClear: () => void };
+export type ClearableRowProps = ValueRowProps & { isSet: boolean; onClear: () => void };
 
 /** A row whose chevron gives way to a clear button while it has a value of its own. */
 export function ClearableRow({ isSet, onClear, ...rowProps }: ClearableRowProps): ReactElement {

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { type DeviceItem, getSettingItem } from '@/domain/device-items';
 import type { SettingKey, SettingValue } from '@/domain/settings/setting-values';
-import { useApp } from '@/hooks/useApp';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useSoundTitle } from '@/hooks/useSoundTitle';
+
+import { useApp } from './useApp';
+import { useCatalog } from './useCatalog';
+import { useSoundTitle } from './useSoundTitle';
 
 type ValueName = { name: string | undefined; isMissing: boolean };
 

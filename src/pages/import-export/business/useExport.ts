@@ -1,9 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { showError, showMessage } from '@/components/toast';
+import { showMessage } from '@/components/toast';
 import { serializeBackup } from '@/domain/backup/backup';
 import { getState } from '@/engine/store';
 import { useApp } from '@/hooks/useApp';
+import { useSystemDialog } from '@/pages/common/useSystemDialog';
 
 type ExportActions = { saveExport: () => void; shareExport: () => void };
 
@@ -16,17 +17,13 @@ export function useExport(): ExportActions {
     `attune-${lightFormat(clock.getNowMs(), 'yyyy-MM-dd-HHmm')}.json`;
   const createText = (): string => serializeBackup(getState(engine.store).data);
 
-  return {
-    saveExport() {
-      files.saveFile(createName(), createText()).then(
-        (isSaved) => isSaved && showMessage('Export saved'),
-        () => showError('Could not write the file. Try another folder.'),
-      );
-    },
-    shareExport() {
-      files
-        .shareFile(createName(), createText())
-        .catch(() => showError('Could not share the file'));
-    },
-  };
+  const saveExport = useSystemDialog(async () => {
+    if (await files.saveFile(createName(), createText())) showMessage('Export saved');
+  }, 'Could not write the file. Try another folder.');
+  const shareExport = useSystemDialog(
+    () => files.shareFile(createName(), createText()),
+    'Could not share the file',
+  );
+
+  return { saveExport, shareExport };
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { type ImportPreview, previewImport } from '@/domain/backup/apply-backup';
-import type { Backup, ImportMode } from '@/domain/backup/backup';
+import type { ImportMode } from '@/domain/backup/backup';
 import { getState } from '@/engine/store';
 import { useApp } from '@/hooks/useApp';
+import { getEditError } from '@/pages/common/getEditError';
 
 import type { ImportCandidate } from './read-backup';
 
@@ -18,7 +19,7 @@ type ImportPreviewState = {
 
 export function useImportPreview(
   { backup, origin }: ImportCandidate,
-  onImported: (backup: Backup) => void,
+  onImported: () => void,
 ): ImportPreviewState {
   const { engine, services } = useApp();
   // A snapshot, so that the counts do not drop to zero while the import is being stored.
@@ -35,8 +36,8 @@ export function useImportPreview(
     setError(undefined);
     const result = await engine.importBackup(backup, mode);
     setIsImporting(false);
-    if (result.status === 'saved') onImported(backup);
-    else setError(result.status === 'rejected' ? result.message : 'Could not save');
+    setError(getEditError(result));
+    if (result.status === 'saved') onImported();
   }
 
   const preview = previewImport(snapshot.data, backup, mode, snapshot.nowMs);

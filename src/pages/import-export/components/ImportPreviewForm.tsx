@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import type { Option } from '@/components/option';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import type { Backup, ImportMode } from '@/domain/backup/backup';
+import type { ImportMode } from '@/domain/backup/backup';
 import { formatSetupCounts } from '@/text/backup-text';
 
 import type { ImportCandidate } from '../business/read-backup';
@@ -24,7 +24,7 @@ const MODE_DESCRIPTIONS: Record<ImportMode, string> = {
   replace: 'Your profiles, events and preferences become exactly these. The rest is removed.',
 };
 
-type ImportPreviewFormProps = { candidate: ImportCandidate; onImported: (backup: Backup) => void };
+type ImportPreviewFormProps = { candidate: ImportCandidate; onImported: () => void };
 
 export function ImportPreviewForm({ candidate, onImported }: ImportPreviewFormProps): ReactElement {
   const { mode, setMode, preview, importBackup, isImporting, error } = useImportPreview(

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/Sheet';
-import type { Backup } from '@/domain/backup/backup';
 
 import type { ImportCandidate } from '../business/read-backup';
 import { ImportPreviewForm } from './ImportPreviewForm';
@@ -10,7 +9,7 @@ type ImportPreviewSheetProps = {
   /** The sheet is open while there is one. */
   candidate: ImportCandidate | undefined;
   onClose: () => void;
-  onImported: (backup: Backup) => void;
+  onImported: (candidate: ImportCandidate) => void;
 };
 
 export function ImportPreviewSheet({
@@ -25,7 +24,9 @@ export function ImportPreviewSheet({
       title={candidate?.origin === 'automatic' ? 'Restore this backup?' : 'Import this file?'}
       subtitle={candidate?.label}
     >
-      {candidate && <ImportPreviewForm candidate={candidate} onImported={onImported} />}
+      {candidate && (
+        <ImportPreviewForm candidate={candidate} onImported={() => onImported(candidate)} />
+      )}
     </Sheet>
   );
 }

@@ -3,11 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import type { Backup } from '@/domain/backup/backup';
 import { useApp } from '@/hooks/useApp';
 import { useCloseScreen } from '@/pages/common/useCloseScreen';
 
-import { readAutomaticBackup, readPickedFile, type ReadResult } from '../business/read-backup';
+import {
+  type ImportCandidate,
+  readAutomaticBackup,
+  readPickedFile,
+  type ReadResult,
+} from '../business/read-backup';
 import { ActionCard } from '../components/ActionCard';
 import { AutomaticBackupList } from '../components/AutomaticBackupList';
 import { ExportCard } from '../components/ExportCard';
@@ -18,7 +22,7 @@ export function ImportExportPage(): ReactElement {
   const { engine, services } = useApp();
   const closeScreen = useCloseScreen();
   const [readState, setReadState] = useState<ReadResult | { status: 'reading' }>();
-  const [importedBackup, setImportedBackup] = useState<Backup>();
+  const [importedCandidate, setImportedCandidate] = useState<ImportCandidate>();
 
   function startReading(readBackup: () => Promise<ReadResult>): void {
     if (readState?.status === 'reading') return;
@@ -26,9 +30,10 @@ export function ImportExportPage(): ReactElement {
     void readBackup().then(setReadState);
   }
 
-  if (importedBackup) return <ImportResultScreen backup={importedBackup} onClose={closeScreen} />;
+  if (importedCandidate)
+    return <ImportResultScreen candidate={importedCandidate} onClose={closeScreen} />;
   return (
-    <Screen title="Import and export" onBack={closeScreen}>
+    <Screen title="Import / Export" onBack={closeScreen}>
       <ExportCard />
       <ActionCard
         icon="download"
@@ -51,7 +56,7 @@ export function ImportExportPage(): ReactElement {
       <ImportPreviewSheet
         candidate={readState?.status === 'valid' ? readState.candidate : undefined}
         onClose={() => setReadState(undefined)}
-        onImported={setImportedBackup}
+        onImported={setImportedCandidate}
       />
     </Screen>
   );

@@ -4,30 +4,31 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import type { Backup } from '@/domain/backup/backup';
 import { isNeededNow } from '@/pages/common/permission-needs';
 import { PermissionList } from '@/pages/common/PermissionList';
 import { usePermissionNeeds } from '@/pages/common/usePermissionNeeds';
 import { formatSetupCounts } from '@/text/backup-text';
 
+import type { ImportCandidate } from '../business/read-backup';
 import { useAttentionItems } from '../business/useAttentionItems';
 import { ActionCard } from '../components/ActionCard';
 import { AttentionList } from '../components/AttentionList';
 
-type ImportResultScreenProps = { backup: Backup; onClose: () => void };
+type ImportResultScreenProps = { candidate: ImportCandidate; onClose: () => void };
 
-export function ImportResultScreen({ backup, onClose }: ImportResultScreenProps): ReactElement {
+export function ImportResultScreen({ candidate, onClose }: ImportResultScreenProps): ReactElement {
+  const { backup, origin } = candidate;
   const missingNeeds = usePermissionNeeds()?.filter(isNeededNow) ?? [];
   const items = useAttentionItems();
   return (
     <Screen
-      title="Import and export"
-      onBack={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      title="Import / Export"
+      // A footer button would take the second tap of a double tap on the preview's Import.
+      actions={<Button label="Done" size="compact" onPress={onClose} />}
     >
       <ActionCard
         icon="checkmark-circle"
-        title="Import complete"
+        title={origin === 'automatic' ? 'Backup restored' : 'Import complete'}
         description={formatSetupCounts(backup.profiles.length, backup.events.length)}
       />
       <PermissionList title="Permissions needed now" needs={missingNeeds} />

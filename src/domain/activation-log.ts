@@ -48,7 +48,6 @@ export const noticeSchema = z.discriminatedUnion('type', [
 ]);
 
 export type Activation = z.infer<typeof activationSchema>;
-export type ActivationCause = Activation['cause'];
 export type ManualSource = Extract<Activation['source'], 'manual' | 'widget' | 'shortcut'>;
 export type LogEntry = z.infer<typeof logEntrySchema>;
 export type Notice = z.infer<typeof noticeSchema>;

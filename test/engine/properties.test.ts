@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import orderBy from 'lodash/orderBy';
 
 import { findTimedLayer } from '@/domain/layers/layer';

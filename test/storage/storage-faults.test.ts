@@ -2,7 +2,6 @@ import { parseBackup } from '@/domain/backup/parse-backup';
 import { createEventDraft } from '@/domain/events/event';
 import { createProfileDraft } from '@/domain/profiles/profile';
 import { createTrigger } from '@/domain/triggers/registry';
-import type { Trigger } from '@/domain/triggers/trigger';
 import type { Engine } from '@/engine/engine-types';
 import { getState } from '@/engine/store';
 import { COLLECTION_NAMES, getStorageKey, SETUP_NAMES } from '@/storage/collections';
@@ -101,7 +100,7 @@ describe('after a failed read, Retry', () => {
       name: 'Workout',
       priority: 1,
       startProfileId: 'gym',
-      triggers: [trigger as Trigger],
+      triggers: [trigger],
     };
     const phone = await retryAfterEdit((engine) => engine.saveProfileWithEvent(gym, workout));
     expect(getActiveProfileId(phone)).toBe('gym');

@@ -50,7 +50,7 @@ export const SAMPLE_NFC_TAGS = [
 
 export const SAMPLE_SSIDS = ['Office', 'Home', 'Cafe'];
 
-export const SAMPLE_CELL_IDS = ['262-1-4021-118734', '262-1-4107-203511'];
+export const SAMPLE_CELL_IDS = ['4G-4021-118734', '5G-4107-203511'];
 
 export const SAMPLE_PLACES = [
   { label: 'City centre', lat: 52.52, lon: 13.405 },

@@ -74,7 +74,7 @@ export function createSampleReadings(
     application: { foregroundAppId: null },
     location: { lat: 52.52, lon: 13.405, accuracyM: 15 },
     orientation: { position: 'portrait' },
-    cell: { cellId: '262-1-4021-118734' },
+    cell: { cellId: '4G-4021-118734' },
     nfc: { scans: [] },
     radio: pick(deviceValues, RADIOS),
     alarm: { nextAlarmAt: null },

@@ -42,6 +42,11 @@ test('the widgets, the tile and the notification name the active profile', async
   await expect(getGroup(page, 'Status notification')).toContainText(/Work.*Office hours/);
 });
 
+test('the icon widget has a short label while no profile is active', async ({ page, app }) => {
+  await openHomeScreenTab(page, app, { seed: PROFILE_SEED });
+  await expect(getButton(page, 'Icon widget')).toContainText('No profile');
+});
+
 test('the list widget activates a profile with the app at the back', async ({ page, app }) => {
   await openSimulator(app, { seed: PROFILE_SEED });
   await pressButton(await showLauncher(page), 'Work');

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/theme';
 
@@ -12,7 +13,11 @@ import { SettingsCard } from './SettingsCard';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
 
-const TABS = { sources: SourcesTab, home: HomeScreenTab, access: AccessTab };
+const TABS = {
+  sources: { Tab: SourcesTab, hint: 'Change what the phone senses, and watch events react.' },
+  home: { Tab: HomeScreenTab, hint: 'What Attune shows outside the app. Click to try it.' },
+  access: { Tab: AccessTab, hint: 'See how Attune copes with an older or stricter phone.' },
+};
 
 const TAB_OPTIONS = [
   { value: 'sources', label: 'Sources' },
@@ -23,10 +28,15 @@ const TAB_OPTIONS = [
 export function ControlPanel(): ReactElement {
   const [tabName, setTabName] = useState<keyof typeof TABS>('sources');
   const [hasTwoColumns, setHasTwoColumns] = useState(true);
-  const Tab = TABS[tabName];
+  const { Tab, hint } = TABS[tabName];
 
   const tabBar = (
-    <SegmentedControl label="Panel" options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
+    <>
+      <SegmentedControl label="Panel" options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
+      <AppText variant="secondary" tone="secondary" style={styles.hint}>
+        {hint}
+      </AppText>
+    </>
   );
 
   return (
@@ -59,5 +69,6 @@ export function ControlPanel(): ReactElement {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1, flexBasis: 0, gap: spacing.gap },
+  hint: { textAlign: 'center' },
   content: { gap: spacing.gap, paddingBottom: spacing.lg },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { Chip } from '@/components/Chip';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/theme';
 
@@ -36,10 +36,9 @@ export function Toolbar({ shape, onShapeChange, children }: ToolbarProps): React
         value={shape.kind}
         onChange={(kind) => onShapeChange({ kind, isRotated: false })}
       />
-      <IconButton
-        icon="phone-landscape-outline"
+      <Chip
+        icon="sync"
         label="Rotate"
-        variant="outlined"
         onPress={() => onShapeChange({ ...shape, isRotated: !shape.isRotated })}
       />
       {children}

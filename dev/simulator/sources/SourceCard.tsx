@@ -16,7 +16,7 @@ import { Select } from '../components/Select';
 import { usePhone } from '../phone-context';
 import { listNamedOptions, type SourceControlProps } from './source-control';
 
-const STATUS_LABELS = { available: 'Answers', noAnswer: 'No answer', unsupported: 'Not supported' };
+const STATUS_LABELS = { available: 'Working', noAnswer: 'No answer', unsupported: 'Not supported' };
 
 type Status = keyof typeof STATUS_LABELS;
 

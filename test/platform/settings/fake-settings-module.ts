@@ -63,68 +63,68 @@ export function createFakeSettingsModule({
 }: PhoneOptions = {}) {
   const phone = createPhoneState(isGranted);
   const listeners = new Set<() => void>();
-  const resolve = <Value>(value: Value) => Promise.resolve(value);
   const runChange = (change: () => unknown) => Promise.resolve(void change());
   const runChangeIf = (isAccepted: boolean, change: () => unknown) => {
     if (isAccepted) change();
-    return resolve(isAccepted);
+    return Promise.resolve(isAccepted);
   };
 
   const native: SettingsModule = {
     ...createFakeAudio(phone.audio, apiLevel),
     getDeviceInfo: () => ({ apiLevel, packageName: 'app.attune.profiles', hardware }),
     sleep: (durationMs) => runChange(() => (phone.elapsedMs += durationMs)),
-    getSavedLevel: (name) => resolve(phone.savedLevels.get(name) ?? null),
+    getSavedLevel: (name) => Promise.resolve(phone.savedLevels.get(name) ?? null),
     saveLevel: (name, level) => runChange(() => phone.savedLevels.set(name, level)),
-    getDefaultSound: (type) => resolve(phone.sounds[type] ?? null),
+    getDefaultSound: (type) => Promise.resolve(phone.sounds[type] ?? null),
     setDefaultSound: (type, uri) => runChange(() => (phone.sounds[type] = uri)),
-    isSpeakerphoneEnabled: () => resolve(phone.isSpeakerphoneEnabled),
+    isSpeakerphoneEnabled: () => Promise.resolve(phone.isSpeakerphoneEnabled),
     setSpeakerphoneEnabled: (isOn) => runChange(() => (phone.isSpeakerphoneEnabled = isOn)),
-    getRadioStates: () => resolve(phone.radios),
+    getRadioStates: () => Promise.resolve(phone.radios),
     setWifiEnabled: (isOn) => runChangeIf(apiLevel < 29, () => (phone.radios.wifi = isOn)),
     setBluetoothEnabled: (isOn) =>
       runChangeIf(apiLevel < 33, () => (phone.radios.bluetooth = isOn)),
-    getTetheredInterfaces: () => resolve(phone.tetheredInterfaces),
-    getConnectedSsid: () => resolve(phone.connectedSsid),
+    getTetheredInterfaces: () => Promise.resolve(phone.tetheredInterfaces),
+    getConnectedSsid: () => Promise.resolve(phone.connectedSsid),
     connectToSavedNetwork: (ssid) =>
       runChangeIf(['"Home"', '"Office"'].includes(ssid), () => (phone.connectedSsid = ssid)),
-    getDataSlotIndex: () => resolve(1),
-    isAutoSyncEnabled: () => resolve(phone.isAutoSyncEnabled),
+    getDataSlotIndex: () => Promise.resolve(1),
+    isAutoSyncEnabled: () => Promise.resolve(phone.isAutoSyncEnabled),
     setAutoSyncEnabled: (isOn) => runChange(() => (phone.isAutoSyncEnabled = isOn)),
-    getSystemSetting: (name) => resolve(phone.system[name]),
+    getSystemSetting: (name) => Promise.resolve(phone.system[name]),
     setSystemSetting: (name, value) => runChange(() => (phone.system[name] = value)),
-    getMaxBrightness: () => resolve(phone.maxBrightness),
-    isWallpaperAllowed: () => resolve(true),
+    getMaxBrightness: () => Promise.resolve(phone.maxBrightness),
+    isWallpaperAllowed: () => Promise.resolve(true),
     setWallpaper: (uri) => runChangeIf(true, () => (phone.wallpaperUri = uri)),
-    getLockscreenState: () => resolve(phone.lockscreen),
+    getLockscreenState: () => Promise.resolve(phone.lockscreen),
     setLockscreenEnabled: (isOn) => runChange(() => (phone.lockscreen.isEnabled = isOn)),
     lockDevice: () => runChange(() => (phone.isLocked = true)),
     launchApp: (appId) =>
       runChangeIf(appId === 'com.example.maps', () => (phone.launchedApp = appId)),
-    hasSpecialAccess: () => resolve(phone.isGranted),
-    getRuntimePermissions: () => resolve({ granted: phone.isGranted, canAskAgain: true }),
-    requestRuntimePermissions: () => resolve({ granted: phone.isGranted, canAskAgain: true }),
+    hasSpecialAccess: () => Promise.resolve(phone.isGranted),
+    getRuntimePermissions: () => Promise.resolve({ granted: phone.isGranted, canAskAgain: true }),
+    requestRuntimePermissions: () =>
+      Promise.resolve({ granted: phone.isGranted, canAskAgain: true }),
     openSystemScreen: (json) =>
       runChange(() => phone.openedScreens.push(JSON.parse(json) as IntentDescription[])),
-    openDeviceAdminScreen: () => resolve(undefined),
-    getShizukuStatus: () => resolve(phone.shizuku),
+    openDeviceAdminScreen: () => Promise.resolve(undefined),
+    getShizukuStatus: () => Promise.resolve(phone.shizuku),
     requestShizukuPermission: () => runChange(() => (phone.shizuku.isGranted = true)),
     runShellCommand(argv) {
       phone.commands.push(argv);
-      return resolve(phone.shizuku.isGranted ? runFakeCommand(phone, argv) : null);
+      return Promise.resolve(phone.shizuku.isGranted ? runFakeCommand(phone, argv) : null);
     },
-    pickTime: () => resolve(null),
-    pickSound: () => resolve(null),
-    pickContact: () => resolve(null),
-    pickImage: () => resolve(null),
-    scanNfcTag: () => resolve(null),
-    cancelNfcScan: () => resolve(undefined),
-    saveDocument: () => resolve(false),
-    listApps: () => resolve([]),
-    listBluetoothDevices: () => resolve([]),
-    listCalendars: () => resolve([]),
-    getSoundTitle: () => resolve(null),
-    hasImage: () => resolve(false),
+    pickTime: () => Promise.resolve(null),
+    pickSound: () => Promise.resolve(null),
+    pickContact: () => Promise.resolve(null),
+    pickImage: () => Promise.resolve(null),
+    scanNfcTag: () => Promise.resolve(null),
+    cancelNfcScan: () => Promise.resolve(undefined),
+    saveDocument: () => Promise.resolve(false),
+    listApps: () => Promise.resolve([]),
+    listBluetoothDevices: () => Promise.resolve([]),
+    listCalendars: () => Promise.resolve([]),
+    getSoundTitle: () => Promise.resolve(null),
+    hasImage: () => Promise.resolve(false),
     addListener(_eventName, listener) {
       listeners.add(listener);
       return { remove: () => void listeners.delete(listener) };

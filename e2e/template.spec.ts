@@ -81,3 +81,15 @@ test('saving again after a failed save creates one event', async ({ page, app })
   await expect(getRowNames(page)).toHaveText(['Work']);
   expect((await app.getData()).events).toHaveLength(1);
 });
+
+test('the battery template starts at the chosen level', async ({ page, app }) => {
+  await app.open({ route: '/template/battery' });
+  // The middle of the track is about 40%.
+  await page.getByRole('slider', { name: 'Unplugged and down to' }).click();
+  await getSaveButton(page).click();
+  await expect(getRowNames(page)).toHaveText(['Saver']);
+
+  await app.setReading('battery', { levelPct: 35, isCharging: false });
+
+  expect(await app.getDeviceValues()).toMatchObject({ autoSync: false });
+});

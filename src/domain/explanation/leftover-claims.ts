@@ -22,7 +22,7 @@ function listLastingEntries({ log, events }: AppData): LogEntry[] {
 
 /**
  * For each setting, the value that a profile last left on the device, from the log. The base layer
- * forgets these values, and the owner may have changed them since.
+ * drops these values, and the owner may have changed them since.
  */
 export function listLeftoverClaims(data: AppData): SettingClaim[] {
   const claims = new Map<SettingKey, SettingClaim>();

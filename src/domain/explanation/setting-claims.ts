@@ -12,7 +12,7 @@ export type SettingOrigin = { profile?: Profile } & (
   { kind: 'event'; event: AutomationEvent } | { kind: 'timed' | 'manual' | 'applied' | 'leftover' }
 );
 
-/** A value that one layer asks for. */
+/** A value that one layer sets. */
 export type SettingClaim = SettingWrite & { origin: SettingOrigin };
 
 function listLayerClaims(

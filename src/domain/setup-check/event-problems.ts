@@ -3,7 +3,7 @@ import { getLayerSettings } from '../layers/layer-context';
 import { type CheckContext, listTriggerNeeds, type TriggerNeed } from './check-context';
 import type { CheckedEvent } from './checked-event';
 import type { EventProblem } from './finding';
-import { findPermanentWinner } from './outranking';
+import { findDominatingEvent } from './outranking';
 
 /** Without undo, "when Wi-Fi is on, switch it off" is a deliberate rule and does not loop. */
 export function blocksOwnEvent({ event, trigger }: TriggerNeed): boolean {
@@ -32,7 +32,7 @@ export function findEventProblem(
   const profile = event.startProfileId && indexById(context.profiles).get(event.startProfileId);
   if (!profile) return event.endProfileId || event.soundUri ? undefined : { type: 'noEffect' };
 
-  const winner = findPermanentWinner(checked, context.competitorIndex);
+  const winner = findDominatingEvent(checked, context.competitorIndex);
   if (winner) {
     const { name: winnerName, priority: winnerPriority } = winner.event;
     return { type: 'outranked', winnerName, winnerPriority };

@@ -34,7 +34,7 @@ function ranksHigher(competitor: CheckedEvent, checked: CheckedEvent): boolean {
 }
 
 /** An event that runs whenever `checked` does, ranks higher, and overrides all of its settings. */
-export function findPermanentWinner(
+export function findDominatingEvent(
   checked: CheckedEvent,
   competitorIndex: CompetitorIndex,
 ): CheckedEvent | undefined {

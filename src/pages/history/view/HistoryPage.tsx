@@ -17,6 +17,8 @@ import { LogEntryRow } from '../components/LogEntryRow';
 import { NoticeBanner } from '../components/NoticeBanner';
 
 const INITIAL_ROW_COUNT = 20;
+/** In screen heights. The default of 21 mounts about 250 rows. */
+const RENDER_WINDOW_SIZE = 5;
 
 function renderItem({
   item,
@@ -55,7 +57,8 @@ export function HistoryPage(): ReactElement {
         renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
         renderSectionFooter={() => <View style={styles.sectionFooter} />}
         initialNumToRender={INITIAL_ROW_COUNT}
-        // Makes the list a keyboard stop, since its rows hold no controls.
+        windowSize={RENDER_WINDOW_SIZE}
+        // Makes the list focusable for keyboard scrolling, since its rows hold no controls.
         tabIndex={0}
         contentContainerStyle={[contentStyle, styles.content]}
         ListEmptyComponent={

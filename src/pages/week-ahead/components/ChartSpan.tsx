@@ -13,7 +13,7 @@ const MIN_ICON_FRACTION = 3 / 24;
 type ChartSpanProps = {
   view: SpanView;
   widthFraction: number;
-  /** Draws it as an outline. */
+  /** Draws the span as an outline. */
   isConditional: boolean;
   onPress: () => void;
 };

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing, useThemedStyles, type Palette } from '@/theme';
 
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { useModalVisibilityStyle } from './modal-visibility';
 
 type ConfirmDialogProps = {
   isOpen: boolean;
@@ -33,17 +33,10 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const styles = useThemedStyles(createStyles);
-  const visibilityStyle = useModalVisibilityStyle();
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <SafeAreaView style={[styles.backdrop, visibilityStyle]}>
+    <AppModal title={title} onRequestClose={onCancel}>
+      <SafeAreaView style={styles.backdrop}>
         <Pressable
           role="button"
           aria-label="Close"
@@ -77,7 +70,7 @@ export function ConfirmDialog({
           </View>
         </View>
       </SafeAreaView>
-    </Modal>
+    </AppModal>
   );
 }
 

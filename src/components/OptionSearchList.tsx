@@ -49,7 +49,8 @@ export function OptionSearchList<Value extends OptionValue>({
         data={matches}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
-        initialNumToRender={16}
+        initialNumToRender={12}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState icon="search" title="No matches" description="Try a different search." />

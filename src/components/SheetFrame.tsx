@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { durations } from '@/theme';
 
-import { useModalVisibilityStyle } from './modal-visibility';
+import { AppModal } from './AppModal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export type SheetFrameProps = SheetPanelProps & {
@@ -13,13 +13,9 @@ export type SheetFrameProps = SheetPanelProps & {
   onClosed?: () => void;
 };
 
-/**
- * Hosts a bottom sheet in a `Modal`, which stacks it above earlier sheets, confines screen-reader
- * focus to it and reports the hardware back button.
- */
+/** Hosts a bottom sheet in a modal, and keeps it mounted until its closing animation ends. */
 export function SheetFrame(props: SheetFrameProps): ReactElement | null {
   const { isOpen, onClose, onClosed } = props;
-  const visibilityStyle = useModalVisibilityStyle();
 
   // The closing animation shows the last open content, since callers clear their state on close.
   const [lastOpenProps, setLastOpenProps] = useState(isOpen ? props : null);
@@ -40,25 +36,19 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
   if (!lastOpenProps) return null;
   const { title, isFullHeight, children } = lastOpenProps;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => isOpen && onClose()}
-    >
+    <AppModal title={title} onRequestClose={() => isOpen && onClose()}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           behavior="padding"
           aria-hidden={isClosing}
-          style={[styles.frame, visibilityStyle, isClosing && styles.closing]}
+          style={[styles.frame, isClosing && styles.closing]}
         >
           <SheetPanel isOpen={isOpen} onClose={onClose} isFullHeight={isFullHeight}>
             {children}
           </SheetPanel>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -58,7 +58,7 @@ export function ProfileGridSheet(props: ProfileGridSheetProps): ReactElement {
         data={rows}
         renderItem={({ item, index }) => renderRow(item, index)}
         initialNumToRender={6}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.section}
       />
       <View style={[styles.section, styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>

@@ -17,11 +17,11 @@ import type { TriggerTextContext } from '@/text/trigger-text';
 import { spacing } from '@/theme';
 
 import { getAccessWarning } from '../business/access-warning';
-import { ItemCard, type RowProps } from './ItemCard';
+import { ItemCard, type ItemRowProps } from './ItemCard';
 import { ItemTitle } from './ItemTitle';
 import { TriggerChips } from './TriggerChips';
 
-type EventRowProps = RowProps & {
+type EventRowProps = ItemRowProps & {
   /** The event's enabled triggers. */
   triggers: readonly Trigger[] | undefined;
   textContext: TriggerTextContext;

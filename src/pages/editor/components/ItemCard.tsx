@@ -18,7 +18,7 @@ export type RowPosition = {
 };
 
 /** What a list passes to each of its rows. */
-export type RowProps = {
+export type ItemRowProps = {
   id: string;
   isSelected: boolean;
   /** Undefined when the row cannot be moved. */
@@ -27,7 +27,7 @@ export type RowProps = {
   onOpenMenu: (id: string) => void;
 };
 
-type ItemCardProps = RowProps & {
+type ItemCardProps = ItemRowProps & {
   testID: string;
   /** One touch target wide. It is drawn over the pressable card, so that controls never nest. */
   control?: ReactElement;

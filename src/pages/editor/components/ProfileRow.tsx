@@ -14,10 +14,10 @@ import { formatProfileSummary } from '@/text/editor-text';
 import { spacing } from '@/theme';
 
 import { getAccessWarning } from '../business/access-warning';
-import { ItemCard, type RowProps } from './ItemCard';
+import { ItemCard, type ItemRowProps } from './ItemCard';
 import { ItemTitle } from './ItemTitle';
 
-type ProfileRowProps = RowProps & { apps: CatalogItem[] | undefined };
+type ProfileRowProps = ItemRowProps & { apps: CatalogItem[] | undefined };
 
 export function ProfileRow({ apps, ...rowProps }: ProfileRowProps): ReactElement | null {
   const { getSettingAccess } = useAccess();

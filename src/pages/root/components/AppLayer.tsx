@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ModalVisibilityContext } from '@/components/modal-visibility';
+import { ModalVisibilityContext } from '@/components/AppModal';
 import { useTheme } from '@/theme';
 
 import { RootStack } from './RootStack';

@@ -10,5 +10,5 @@ export function ReflowRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  column: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  column: { flex: 1, flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
 });

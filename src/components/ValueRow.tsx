@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
   label: { flexGrow: 1, flexBasis: '45%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, maxWidth: '100%' },

@@ -1,6 +1,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import type * as Expo from 'expo';
+import type * as ReactNative from 'react-native';
+
 import { type Seed, storeSeed } from '../../dev/fakes/seed-data';
 import { createFakeStorage } from '../../dev/fakes/fake-storage';
 import { createNotificationHarness } from '../platform/notifications/notification-harness';
@@ -42,7 +45,7 @@ async function tapWidgetInDeadProcess() {
     },
     AttuneHome: { saveSnapshot: resolveEmpty, cancelUserActions: resolveEmpty },
   };
-  const expo = jest.requireActual<typeof import('expo')>('expo');
+  const expo = jest.requireActual<typeof Expo>('expo');
   jest.doMock('expo', () => ({
     ...expo,
     isRunningInExpoGo: () => false,
@@ -55,7 +58,7 @@ async function tapWidgetInDeadProcess() {
   await storeSeed(storage, SEED);
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
 
-  const { AppRegistry } = jest.requireActual<typeof import('react-native')>('react-native');
+  const { AppRegistry } = jest.requireActual<typeof ReactNative>('react-native');
   const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
   jest.requireActual('../../index');
 

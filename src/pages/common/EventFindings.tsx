@@ -9,7 +9,7 @@ import { useCheckContext } from '@/hooks/useCheckContext';
 import { useEngineState } from '@/hooks/useEngineState';
 import { formatEventFix, formatEventProblem } from '@/text/finding-text';
 
-type EventFindingsProps = { draft: EventDraft; onFix?: (fix: EventFix) => void };
+type EventFindingsProps = { draft: EventDraft; onFix: (fix: EventFix) => void };
 
 /** The setup check of an event form. */
 export function EventFindings({ draft, onFix }: EventFindingsProps): ReactElement | null {
@@ -24,7 +24,7 @@ export function EventFindings({ draft, onFix }: EventFindingsProps): ReactElemen
   return (
     <Banner
       {...formatEventProblem(problem, draft.name.trim() || 'This event')}
-      actions={fix && onFix && [{ label: formatEventFix(fix), onPress: () => onFix(fix) }]}
+      actions={fix && [{ label: formatEventFix(fix), onPress: () => onFix(fix) }]}
     />
   );
 }

@@ -8,7 +8,7 @@ import { listProfileProblems } from '@/domain/setup-check/profile-problems';
 import { useCheckContext } from '@/hooks/useCheckContext';
 import { formatProfileFix, formatProfileProblem } from '@/text/finding-text';
 
-type ProfileFindingsProps = { draft: ProfileDraft; onFix?: (settings: ProfileSettings) => void };
+type ProfileFindingsProps = { draft: ProfileDraft; onFix: (settings: ProfileSettings) => void };
 
 /** The setup check of a profile form. */
 export function ProfileFindings({ draft, onFix }: ProfileFindingsProps): ReactElement {
@@ -23,7 +23,7 @@ export function ProfileFindings({ draft, onFix }: ProfileFindingsProps): ReactEl
           <Banner
             key={text.message}
             {...text}
-            actions={fix && onFix && [{ label, onPress: () => onFix(fix) }]}
+            actions={fix && [{ label, onPress: () => onFix(fix) }]}
           />
         );
       })}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { ProfileSettings } from '@/domain/settings/profile-settings';
 import type { SettingValues } from '@/domain/settings/setting-values';

@@ -6,7 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { formatNames } from '@/text/list-text';
 import { PERMISSION_TEXTS } from '@/text/permission-text';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { isNeededNow, type PermissionNeed } from './permission-needs';
 import { ShizukuSheet } from './ShizukuSheet';
@@ -55,13 +55,12 @@ export function PermissionRow({ need }: { need: PermissionNeed }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.row, paddingTop: spacing.xs, paddingBottom: spacing.row },
+  row: { gap: spacing.xxs, paddingHorizontal: spacing.row, paddingVertical: spacing.gap },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    minHeight: sizes.touchTarget,
   },
   label: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { TriggerType } from '@/domain/triggers/trigger';
 import { TRIGGER_TYPE_TEXTS } from '@/text/trigger-text';
-import { type Palette, radii, spacing, useThemedStyles } from '@/theme';
+import { type Palette, radii, spacing, useIsLargeText, useThemedStyles } from '@/theme';
 
 const FREQUENT_TYPES: TriggerType[] = [
   'time',
@@ -24,6 +24,7 @@ export function FrequentTypeGrid({
   onChoose: (type: TriggerType) => void;
 }): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const widthStyle = useIsLargeText() ? styles.twoColumns : styles.threeColumns;
   return (
     <View style={styles.grid}>
       {FREQUENT_TYPES.map((type) => (
@@ -31,7 +32,7 @@ export function FrequentTypeGrid({
           key={type}
           aria-label={TRIGGER_TYPE_TEXTS[type].label}
           onPress={() => onChoose(type)}
-          style={styles.tile}
+          style={[styles.tile, widthStyle]}
         >
           <Icon name={TRIGGER_TYPE_TEXTS[type].icon} size="lg" tone="accent" />
           <AppText variant="bodyStrong">{TRIGGER_TYPE_TEXTS[type].label}</AppText>
@@ -49,13 +50,13 @@ const createStyles = (colors: Palette) =>
       justifyContent: 'space-between',
       rowGap: spacing.gap,
     },
+    twoColumns: { minWidth: '48.5%' },
+    threeColumns: { minWidth: '31.5%' },
     tile: {
-      // Three fit in a line. At a large font size a tile grows with its label.
-      minWidth: '31.5%',
       alignItems: 'center',
       gap: spacing.xs,
       paddingVertical: spacing.row,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.xs,
       borderRadius: radii.card,
       backgroundColor: colors.subtle,
     },

@@ -32,6 +32,8 @@ test('the Android picker chooses the type of a new trigger', async () => {
   await pressButton('Add trigger');
   fireEvent(screen.getByLabelText('Trigger type'), 'valueChange', 'orientation');
   await pressButton('Continue');
+  // The trigger form ignores taps while it opens.
+  await advanceTimers();
   await pressButton('Done');
   await pressButton('Save');
 

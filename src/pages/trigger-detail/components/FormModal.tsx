@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/AppModal';
 import { AppToast } from '@/components/AppToast';
 import { durations, type Palette, sizes, useIsWideLayout, useThemedStyles } from '@/theme';
 
@@ -41,13 +42,7 @@ export function FormModal({
   }, [isOpen]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => isOpen && onRequestClose()}
-    >
+    <AppModal title={title} onRequestClose={() => isOpen && onRequestClose()}>
       {isOpen && (
         <Animated.View
           entering={FadeIn.duration(durations.sheet)}
@@ -69,7 +64,7 @@ export function FormModal({
           </SafeAreaProvider>
         </Animated.View>
       )}
-    </Modal>
+    </AppModal>
   );
 }
 

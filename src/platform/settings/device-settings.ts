@@ -34,10 +34,10 @@ export function createDeviceSettings(native: SettingsModule): DeviceSettings {
       const handler = handlers[key];
       if (await handler.isInEffect?.(value)) return 'ok';
       const support = await isSupported(key);
-      return support === 'ok' ? handler.write(value) : support;
+      return support === 'ok' ? handler.writeValue(value) : support;
     },
 
-    readValue: async (key) => handlers[key].read?.(),
+    readValue: async (key) => handlers[key].readValue?.(),
 
     openSystemPanel: (key, value) =>
       native.openSystemScreen(JSON.stringify(describeSystemPanel(key, value, deviceInfo.apiLevel))),

@@ -38,8 +38,8 @@ async function readScaledSetting(
 export function createScreenTimeoutHandler({ native }: Device): SettingHandler<number> {
   const name = 'screen_off_timeout';
   return {
-    read: () => readScaledSetting(native, name, SCREEN_TIMEOUT_SCALE),
-    async write(timeoutSec) {
+    readValue: () => readScaledSetting(native, name, SCREEN_TIMEOUT_SCALE),
+    async writeValue(timeoutSec) {
       const timeoutMs = await resolveLevel(native, name, SCREEN_TIMEOUT_SCALE, timeoutSec);
       return toApplyResult(await writeSystemSetting(native, name, timeoutMs));
     },
@@ -57,12 +57,12 @@ export function createBrightnessHandler(
     writeSystemSetting(native, 'screen_brightness_mode', mode);
 
   return {
-    async read() {
+    async readValue() {
       const mode = await native.getSystemSetting('screen_brightness_mode');
       if (mode === BRIGHTNESS_MODE_AUTOMATIC) return 'auto';
       return readScaledSetting(native, name, await getScale());
     },
-    async write(brightness) {
+    async writeValue(brightness) {
       if (brightness === 'auto') return toApplyResult(await writeMode(BRIGHTNESS_MODE_AUTOMATIC));
       if (!(await writeMode(BRIGHTNESS_MODE_MANUAL))) return 'failed';
       const level = await resolveLevel(native, name, await getScale(), brightness);
@@ -74,11 +74,11 @@ export function createBrightnessHandler(
 export function createAutoRotateHandler({ native }: Device): SettingHandler<boolean> {
   const name = 'accelerometer_rotation';
   return {
-    async read() {
+    async readValue() {
       const value = await native.getSystemSetting(name);
       return value === null ? undefined : value !== 0;
     },
-    write: async (isEnabled) =>
+    writeValue: async (isEnabled) =>
       toApplyResult(await writeSystemSetting(native, name, Number(isEnabled))),
   };
 }
@@ -87,6 +87,6 @@ export function createAutoRotateHandler({ native }: Device): SettingHandler<bool
 export function createWallpaperHandler({ native }: Device): SettingHandler<string> {
   return {
     getSupport: async () => ((await native.isWallpaperAllowed()) ? 'ok' : 'unsupported'),
-    write: async (uri) => toApplyResult(await native.setWallpaper(uri)),
+    writeValue: async (uri) => toApplyResult(await native.setWallpaper(uri)),
   };
 }

@@ -2,22 +2,22 @@ import { createSwitchHandler, type Device, type SettingHandler } from './setting
 
 /** An app can suppress the lock screen only while it has no PIN, pattern or password. */
 export function createLockscreenHandler({ native }: Device): SettingHandler<boolean> {
-  async function read(): Promise<boolean> {
+  async function readValue(): Promise<boolean> {
     const { isSecure, isEnabled } = await native.getLockscreenState();
     return isSecure || isEnabled;
   }
 
   return {
-    ...createSwitchHandler(read, (isEnabled) => native.setLockscreenEnabled(isEnabled)),
+    ...createSwitchHandler(readValue, (isEnabled) => native.setLockscreenEnabled(isEnabled)),
     getSupport: async () => ((await native.getLockscreenState()).isSecure ? 'unsupported' : 'ok'),
-    isInEffect: async (isEnabled) => (await read()) === isEnabled,
+    isInEffect: async (isEnabled) => (await readValue()) === isEnabled,
   };
 }
 
 export function createLockDeviceHandler({ native }: Device): SettingHandler<boolean> {
   return {
     isInEffect: (shouldLock) => Promise.resolve(!shouldLock),
-    async write() {
+    async writeValue() {
       await native.lockDevice();
       return 'ok';
     },

@@ -47,13 +47,13 @@ export function createNetworkTypeHandler(device: Device): SettingHandler<Network
     return result?.exitCode === 0 ? result.output : null;
   }
 
-  async function read(): Promise<NetworkType | undefined> {
+  async function readValue(): Promise<NetworkType | undefined> {
     const output = await runPhoneCommand('get-allowed-network-types-for-users');
     return output === null ? undefined : parseNetworkType(output);
   }
 
   async function isInEffect(networkType: NetworkType): Promise<boolean> {
-    const currentType = await read();
+    const currentType = await readValue();
     return currentType !== undefined && NETWORK_MASKS[currentType] === NETWORK_MASKS[networkType];
   }
 
@@ -61,8 +61,8 @@ export function createNetworkTypeHandler(device: Device): SettingHandler<Network
     getSupport: async () => ((await isShizukuReady(native)) ? 'ok' : 'requiresUserAction'),
     isInEffect,
     // The first command of a process can spend its timeout on starting the shell service.
-    read: async () => (await read()) ?? read(),
-    async write(networkType) {
+    readValue: async () => (await readValue()) ?? readValue(),
+    async writeValue(networkType) {
       await runPhoneCommand('set-allowed-network-types-for-users', NETWORK_MASKS[networkType]);
       return (await isInEffect(networkType)) ? 'ok' : 'requiresUserAction';
     },

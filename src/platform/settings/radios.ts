@@ -55,23 +55,26 @@ export function createRadioHandler(device: Device, radio: Radio): SettingHandler
     return createUnwritableHandler('unsupported');
   }
 
-  const read = async (): Promise<boolean | undefined> => (await native.getRadioStates())[radio];
+  const readValue = async (): Promise<boolean | undefined> =>
+    (await native.getRadioStates())[radio];
 
   /** A radio has no state while it is turning on or off. */
   async function readSettledState(): Promise<boolean | undefined> {
-    await waitUntil(native, TRANSITION_TIMEOUT_MS, async () => (await read()) !== undefined);
-    return read();
+    await waitUntil(native, TRANSITION_TIMEOUT_MS, async () => (await readValue()) !== undefined);
+    return readValue();
   }
 
   return {
     getSupport: async () => ((await findSwitch(device, radio)) ? 'ok' : 'requiresUserAction'),
     isInEffect: async (isOn) => (await readSettledState()) === isOn,
-    read: readSettledState,
+    readValue: readSettledState,
 
-    async write(isOn) {
+    async writeValue(isOn) {
       const switchRadio = await findSwitch(device, radio);
       if (!switchRadio || !(await switchRadio(isOn))) return 'requiresUserAction';
-      if (!(await waitUntil(native, READ_BACK_TIMEOUT_MS, async () => (await read()) === isOn))) {
+      if (
+        !(await waitUntil(native, READ_BACK_TIMEOUT_MS, async () => (await readValue()) === isOn))
+      ) {
         return 'requiresUserAction';
       }
       // Android then switches the other radios, which would overwrite the writes that follow.

@@ -78,9 +78,9 @@ export function createRingerModeHandler({ native }: Device): SettingHandler<Ring
   }
 
   return {
-    read: async () => getRestorableMode(await native.getRingerState()),
+    readValue: async () => getRestorableMode(await native.getRingerState()),
 
-    async write(mode) {
+    async writeValue(mode) {
       await native.setMutedByVolume(false);
       const state = await native.getRingerState();
       if (mode === 'dnd') return requestDnd(state);

@@ -7,14 +7,14 @@ import type {
 
 export type Device = DeviceInfo & { native: SettingsModule };
 
-/** How one setting is read and written. Permissions are checked before `write` is called. */
+/** How one setting is read and written. Permissions are checked before `writeValue` is called. */
 export type SettingHandler<Value> = {
   /** The support once the required permissions are granted; the default is `ok`. */
   getSupport?: () => Promise<SettingSupport>;
   /** True when `value` needs no write, and so no permission or prompt. */
   isInEffect?: (value: Value) => Promise<boolean>;
-  read?: () => Promise<Value | undefined>;
-  write: (value: Value) => Promise<ApplyResult>;
+  readValue?: () => Promise<Value | undefined>;
+  writeValue: (value: Value) => Promise<ApplyResult>;
 };
 
 export function toApplyResult(isApplied: boolean): ApplyResult {
@@ -25,19 +25,19 @@ export function toApplyResult(isApplied: boolean): ApplyResult {
 export function createUnwritableHandler<Value>(
   reason: 'unsupported' | 'requiresUserAction',
 ): SettingHandler<Value> {
-  return { getSupport: () => Promise.resolve(reason), write: () => Promise.resolve(reason) };
+  return { getSupport: () => Promise.resolve(reason), writeValue: () => Promise.resolve(reason) };
 }
 
 /** A handler for an on/off setting whose native setter takes effect at once. */
 export function createSwitchHandler(
-  read: () => Promise<boolean | undefined>,
+  readValue: () => Promise<boolean | undefined>,
   setEnabled: (isEnabled: boolean) => Promise<void>,
 ): SettingHandler<boolean> {
   return {
-    read,
-    async write(isEnabled) {
+    readValue,
+    async writeValue(isEnabled) {
       await setEnabled(isEnabled);
-      return toApplyResult((await read()) === isEnabled);
+      return toApplyResult((await readValue()) === isEnabled);
     },
   };
 }

@@ -55,6 +55,6 @@ export function createSettingHandlers(device: Device): SettingHandlers {
     wallpaperUri: createWallpaperHandler(device),
     lockscreen: createLockscreenHandler(device),
     lockDevice: createLockDeviceHandler(device),
-    launchAppId: { write: async (appId) => toApplyResult(await native.launchApp(appId)) },
+    launchAppId: { writeValue: async (appId) => toApplyResult(await native.launchApp(appId)) },
   };
 }

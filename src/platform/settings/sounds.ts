@@ -15,13 +15,13 @@ function normalizeSoundUri(uri: string): string {
 }
 
 export function createSoundHandler({ native }: Device, type: SoundType): SettingHandler<string> {
-  const read = async (): Promise<string> =>
+  const readValue = async (): Promise<string> =>
     (await native.getDefaultSound(type)) ?? SILENT_SOUND_URI;
   return {
-    read,
-    async write(uri) {
+    readValue,
+    async writeValue(uri) {
       await native.setDefaultSound(type, uri === SILENT_SOUND_URI ? null : uri);
-      return toApplyResult(normalizeSoundUri(await read()) === normalizeSoundUri(uri));
+      return toApplyResult(normalizeSoundUri(await readValue()) === normalizeSoundUri(uri));
     },
   };
 }

@@ -42,13 +42,13 @@ export function createVolumeHandler(
   }
 
   return {
-    async read() {
+    async readValue() {
       const volume = await native.getVolume(stream);
       if (volume.index === 0 && canModeMuteStream(await native.getRingerState())) return undefined;
       return recordLevel(native, levelName, createVolumeScale(volume), volume.index);
     },
 
-    async write(percent) {
+    async writeValue(percent) {
       const scale = createVolumeScale(await native.getVolume(stream));
       const index = await resolveLevel(native, levelName, scale, percent);
       if (isRingerStream) await setRingerStreamVolume(index);

@@ -11,7 +11,7 @@ const CABLE_OR_BLUETOOTH_INTERFACE = /^(rndis|ncm|usb|eth|bt-pan)/;
 export function createHotspotHandler({ native, hardware }: Device): SettingHandler<boolean> {
   if (!hardware.includes('wifi')) return createUnwritableHandler('unsupported');
 
-  async function read(): Promise<boolean | undefined> {
+  async function readValue(): Promise<boolean | undefined> {
     const names = await native.getTetheredInterfaces();
     if (names === null) return undefined;
     if (names.some((name) => HOTSPOT_INTERFACE.test(name))) return true;
@@ -20,8 +20,8 @@ export function createHotspotHandler({ native, hardware }: Device): SettingHandl
 
   return {
     ...createUnwritableHandler('requiresUserAction'),
-    isInEffect: async (isOn) => (await read()) === isOn,
-    read,
+    isInEffect: async (isOn) => (await readValue()) === isOn,
+    readValue,
   };
 }
 
@@ -30,17 +30,18 @@ export function createConnectSsidHandler(device: Device): SettingHandler<string>
   if (!hardware.includes('wifi')) return createUnwritableHandler('unsupported');
 
   /** Android quotes a real name, unlike "<unknown ssid>" and names that are not UTF-8. */
-  const read = async (): Promise<string | undefined> =>
+  const readValue = async (): Promise<string | undefined> =>
     (await native.getConnectedSsid())?.match(/^"(.+)"$/)?.[1];
-  const isInEffect = async (ssid: string): Promise<boolean> => (await read()) === ssid;
+  const isInEffect = async (ssid: string): Promise<boolean> => (await readValue()) === ssid;
 
   // From API 29 an app can neither list nor join the saved networks.
-  if (apiLevel >= 29) return { ...createUnwritableHandler('requiresUserAction'), isInEffect, read };
+  if (apiLevel >= 29)
+    return { ...createUnwritableHandler('requiresUserAction'), isInEffect, readValue };
 
   return {
     isInEffect,
-    read,
-    async write(ssid) {
+    readValue,
+    async writeValue(ssid) {
       if (!(await native.connectToSavedNetwork(`"${ssid}"`))) return 'requiresUserAction';
       const isConnected = await waitUntil(native, CONNECTION_TIMEOUT_MS, () => isInEffect(ssid));
       return isConnected ? 'ok' : 'failed';

@@ -13,7 +13,7 @@ function createDevice() {
     bluetooth: { pairedDevices: [], timeSinceStartupMs: 20_000 },
   });
 
-  async function subscribe<Type extends SourceType>(
+  async function addListener<Type extends SourceType>(
     type: Type,
     params: TriggerParams<Type>[] = [],
   ) {
@@ -21,13 +21,13 @@ function createDevice() {
     const endSubscription = device.triggerSource.subscribe(type, params, listener);
     await flushPromises();
 
-    async function unsubscribe() {
+    async function removeListener() {
       endSubscription();
       await flushPromises();
     }
-    return { listener, unsubscribe };
+    return { listener, removeListener };
   }
-  return { ...device, subscribe };
+  return { ...device, addListener };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -36,26 +36,26 @@ describe('subscriptions', () => {
   test('only the subscribed type runs', async () => {
     const device = createDevice();
 
-    await device.subscribe('screen');
+    await device.addListener('screen');
 
     expect([...device.runningSources.keys()]).toEqual(['screen']);
   });
 
   test('a source stops with its last subscriber', async () => {
     const device = createDevice();
-    const { unsubscribe } = await device.subscribe('screen');
+    const { removeListener } = await device.addListener('screen');
 
-    await unsubscribe();
+    await removeListener();
 
     expect(device.runningSources.size).toBe(0);
   });
 
   test('replacing a subscription does not interrupt the source', async () => {
     const device = createDevice();
-    const first = await device.subscribe('screen');
+    const first = await device.addListener('screen');
 
-    await device.subscribe('screen');
-    await first.unsubscribe();
+    await device.addListener('screen');
+    await first.removeListener();
 
     expect(device.nativeModule.startSource).toHaveBeenCalledTimes(1);
     expect(device.nativeModule.stopSource).not.toHaveBeenCalled();
@@ -63,12 +63,12 @@ describe('subscriptions', () => {
 
   test('Wi-Fi scans only while a subscriber has the mode "nearby"', async () => {
     const device = createDevice();
-    await device.subscribe('wifi', [{ ssids: [], mode: 'connected' }]);
+    await device.addListener('wifi', [{ ssids: [], mode: 'connected' }]);
 
-    const nearby = await device.subscribe('wifi', [{ ssids: [], mode: 'nearby' }]);
+    const nearby = await device.addListener('wifi', [{ ssids: [], mode: 'nearby' }]);
     expect(device.runningSources.get('wifi')?.intervalMs).toBeGreaterThan(0);
 
-    await nearby.unsubscribe();
+    await nearby.removeListener();
     expect(device.runningSources.get('wifi')?.intervalMs).toBe(0);
   });
 
@@ -76,7 +76,7 @@ describe('subscriptions', () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const device = createDevice();
     device.nativeModule.startSource.mockRejectedValueOnce(new Error('Service unavailable'));
-    await device.subscribe('screen');
+    await device.addListener('screen');
 
     await device.triggerSource.current('screen');
 
@@ -87,7 +87,7 @@ describe('subscriptions', () => {
 describe('signals', () => {
   test('every subscriber receives a change', async () => {
     const device = createDevice();
-    const subscriptions = [await device.subscribe('screen'), await device.subscribe('screen')];
+    const subscriptions = [await device.addListener('screen'), await device.addListener('screen')];
 
     await device.triggerSource.handleSourceChange('screen');
 
@@ -98,7 +98,7 @@ describe('signals', () => {
 
   test('an unchanged reading is not forwarded', async () => {
     const device = createDevice();
-    const { listener } = await device.subscribe('screen');
+    const { listener } = await device.addListener('screen');
 
     await device.triggerSource.handleSourceChange('screen');
     await device.triggerSource.handleSourceChange('screen');
@@ -108,7 +108,7 @@ describe('signals', () => {
 
   test('a return to the state before a `current` call is forwarded', async () => {
     const device = createDevice();
-    const { listener } = await device.subscribe('screen');
+    const { listener } = await device.addListener('screen');
     await device.triggerSource.handleSourceChange('screen');
     device.snapshots.screen = SCREEN_OFF;
     await device.triggerSource.current('screen');
@@ -122,7 +122,7 @@ describe('signals', () => {
 
   test('a slow read does not overwrite a newer one', async () => {
     const device = createDevice();
-    const { listener } = await device.subscribe('screen');
+    const { listener } = await device.addListener('screen');
     device.nativeModule.readSnapshot.mockReturnValueOnce(flushPromises().then(() => SCREEN_OFF));
 
     await Promise.all([
@@ -135,7 +135,7 @@ describe('signals', () => {
 
   test('a signal does not wait for a permission check', async () => {
     const device = createDevice();
-    await device.subscribe('notification');
+    await device.addListener('notification');
     device.permissions.getStatus.mockClear();
 
     await device.triggerSource.handleSourceChange('notification');
@@ -154,7 +154,7 @@ describe('signals', () => {
 
   test('a source is read again when the startup period ends', async () => {
     const device = createDevice();
-    await device.subscribe('bluetooth');
+    await device.addListener('bluetooth');
 
     await device.triggerSource.handleSourceChange('bluetooth');
 
@@ -206,7 +206,7 @@ describe('current', () => {
 describe('access changes', () => {
   test('revoked access is reported as denied at the next signal', async () => {
     const device = createDevice();
-    const { listener } = await device.subscribe('notification');
+    const { listener } = await device.addListener('notification');
     device.statuses.notificationListener = 'denied';
     device.snapshots.notification = { notifications: null };
 
@@ -219,7 +219,7 @@ describe('access changes', () => {
     const device = createDevice();
     device.statuses.notificationListener = 'denied';
 
-    await device.subscribe('notification');
+    await device.addListener('notification');
 
     expect(device.runningSources.size).toBe(0);
   });
@@ -227,7 +227,7 @@ describe('access changes', () => {
   test('a subscribed source starts when its access is granted', async () => {
     const device = createDevice();
     device.statuses.notificationListener = 'denied';
-    await device.subscribe('notification');
+    await device.addListener('notification');
 
     device.statuses.notificationListener = 'granted';
     device.emitPermissionChange();

@@ -5,21 +5,14 @@ import { createProfileDraft, type ProfileDraft } from '@/domain/profiles/profile
 import type { FakePhone } from '../../dev/fakes/fake-phone';
 import {
   chooseProfile,
-  createWindow,
   getActiveProfileId,
   getData,
   getDeviceValues,
   getTimeMs,
+  OFFICE_EVENT,
   PROFILES,
   startPhone,
 } from '../support/phone';
-
-const office = {
-  id: 'office',
-  startProfileId: 'work',
-  undoPrevious: true,
-  triggers: [createWindow('09:00', '17:00')],
-};
 
 function editProfile(phone: FakePhone, id: string, changes: Partial<ProfileDraft>) {
   const profile = getData(phone).profiles.find((candidate) => candidate.id === id);
@@ -42,7 +35,7 @@ describe('saving a profile', () => {
     const profiles = [...PROFILES, { id: 'desk', sourceProfileId: 'work' }];
     const phone = await startPhone({
       profiles,
-      events: [{ ...office, startProfileId: 'desk' }],
+      events: [{ ...OFFICE_EVENT, startProfileId: 'desk' }],
       time: '10:00',
     });
     await editProfile(phone, 'work', { settings: { ringerMode: 'silent' } });
@@ -50,14 +43,14 @@ describe('saving a profile', () => {
   });
 
   test("writes nothing for a paused event's profile", async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await chooseProfile(phone, 'saver');
     await editProfile(phone, 'work', { settings: { ringerMode: 'silent' } });
     expect(getDeviceValues(phone).ringerMode).toBe('vibrate');
   });
 
   test("writes a change in a paused event's profile when the event resumes", async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await chooseProfile(phone, 'saver');
     await editProfile(phone, 'work', { settings: { ringerMode: 'silent' } });
     await phone.engine.resumeEvents();
@@ -65,7 +58,7 @@ describe('saving a profile', () => {
   });
 
   test('lets the undo restore a setting that was added while the event was paused', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await chooseProfile(phone, 'meeting');
     await editProfile(phone, 'work', { settings: { brightness: 5 } });
     await phone.engine.resumeEvents();
@@ -75,7 +68,7 @@ describe('saving a profile', () => {
   });
 
   test('lets the undo restore a setting that was added while the event ran', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await editProfile(phone, 'work', { settings: { brightness: 5 } });
     await phone.advanceClock(getTimeMs('17:00'));
     expect(getDeviceValues(phone).brightness).toBe(70);
@@ -116,7 +109,7 @@ describe('saving a profile', () => {
 
 describe('deleting a profile', () => {
   test('writes nothing and leaves no profile active', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await phone.engine.deleteProfile('work');
     await phone.restartProcess();
     expect([getActiveProfileId(phone), phone.writes]).toEqual([null, []]);
@@ -125,7 +118,7 @@ describe('deleting a profile', () => {
   test('clears the references to it', async () => {
     const phone = await startPhone({
       profiles: [...PROFILES, { id: 'desk', sourceProfileId: 'work' }],
-      events: [office],
+      events: [OFFICE_EVENT],
     });
     await phone.engine.deleteProfile('work');
     const { profiles, events } = getData(phone);
@@ -136,7 +129,7 @@ describe('deleting a profile', () => {
     const profiles = [...PROFILES, { id: 'desk', sourceProfileId: 'work' }];
     const phone = await startPhone({
       profiles,
-      events: [{ ...office, startProfileId: 'desk' }],
+      events: [{ ...OFFICE_EVENT, startProfileId: 'desk' }],
       time: '10:00',
     });
     await phone.engine.deleteProfile('work');
@@ -146,39 +139,39 @@ describe('deleting a profile', () => {
 
 describe('a running event', () => {
   test('is undone when it is deleted', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await phone.engine.deleteEvent('office');
     expect(getActiveProfileId(phone)).toBe('home');
   });
 
   test('is undone when it is stopped', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await phone.engine.setEventEnabled('office', false);
     expect(getActiveProfileId(phone)).toBe('home');
   });
 
   test('follows a new start profile', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await editFirstEvent(phone, { startProfileId: 'saver' });
     expect(getDeviceValues(phone)).toMatchObject({ ringerMode: 'ring', brightness: 15 });
   });
 
   test('takes the top when its priority is raised', async () => {
-    const talk = { ...office, id: 'talk', startProfileId: 'meeting', priority: 1 };
-    const phone = await startPhone({ events: [office, talk], time: '10:00' });
+    const talk = { ...OFFICE_EVENT, id: 'talk', startProfileId: 'meeting', priority: 1 };
+    const phone = await startPhone({ events: [OFFICE_EVENT, talk], time: '10:00' });
     await editFirstEvent(phone, { priority: 2 });
     expect(getDeviceValues(phone).ringerMode).toBe('vibrate');
   });
 
   test('is not started again by a rename', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await editFirstEvent(phone, { name: 'Desk' });
     expect(phone.writes).toEqual([]);
   });
 });
 
 test('a paused event resumes with its new start profile', async () => {
-  const phone = await startPhone({ events: [office], time: '10:00' });
+  const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
   await chooseProfile(phone, 'saver');
   await editFirstEvent(phone, { startProfileId: 'meeting' });
   await phone.engine.resumeEvents();
@@ -206,13 +199,13 @@ test('an event whose triggers would not fit in a storage key is rejected', async
 
 describe('a duplicate', () => {
   test('of an event is stopped and has its own triggers', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await phone.engine.duplicateEvent('office');
     const { events, triggers } = getData(phone);
     expect(toEventDraft(events[1]!, triggers)).toMatchObject({
       name: 'office (copy)',
       isEnabled: false,
-      triggers: office.triggers,
+      triggers: OFFICE_EVENT.triggers,
     });
   });
 

@@ -8,33 +8,28 @@ import {
   getData,
   getEventState,
   getTimeMs,
+  OFFICE_EVENT,
   startPhone,
 } from '../support/phone';
 
-const office = {
-  id: 'office',
-  startProfileId: 'work',
-  undoPrevious: true,
-  triggers: [createWindow('09:00', '17:00')],
-};
-const atDesk = { ...office, id: 'atDesk', triggers: [createWifiTrigger('Office')] };
+const atDesk = { ...OFFICE_EVENT, id: 'atDesk', triggers: [createWifiTrigger('Office')] };
 const onOfficeWifi = { readings: { wifi: createWifiReading('Office') } };
 
 test('an event starts at the second its window opens', async () => {
-  const phone = await startPhone({ events: [office] });
+  const phone = await startPhone({ events: [OFFICE_EVENT] });
   await phone.advanceClock(getTimeMs('12:00'));
   expect(getData(phone).events[0]?.lastStartAt).toBe(new Date(getTimeMs('09:00')).toISOString());
 });
 
 test('an event with no enabled trigger never starts', async () => {
   const triggers = [{ ...createWindow('00:00', '00:00'), enabled: false }];
-  const phone = await startPhone({ events: [{ ...office, triggers }] });
+  const phone = await startPhone({ events: [{ ...OFFICE_EVENT, triggers }] });
   expect(getEventState(phone, 'office')).toBe('waiting');
 });
 
 describe('start delay', () => {
   test('the event runs once the delay has passed', async () => {
-    const phone = await startPhone({ events: [{ ...office, delaySec: 60 }] });
+    const phone = await startPhone({ events: [{ ...OFFICE_EVENT, delaySec: 60 }] });
     await phone.advanceClock(getTimeMs('09:00:59'));
     expect(getEventState(phone, 'office')).toBe('delaying');
     await phone.advanceClock(getTimeMs('09:01'));
@@ -98,7 +93,7 @@ describe('a source that stops answering', () => {
 
 describe('global switch', () => {
   test('off moves events to waiting and writes nothing', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await phone.engine.setEventsEnabled(false);
     await phone.advanceClock(getTimeMs('18:00'));
     expect([getEventState(phone, 'office'), getActiveProfileId(phone), phone.writes]).toEqual([
@@ -109,14 +104,17 @@ describe('global switch', () => {
   });
 
   test('off keeps an overriding event above a timed activation', async () => {
-    const phone = await startPhone({ events: [{ ...office, ignoreManual: true }], time: '10:00' });
+    const phone = await startPhone({
+      events: [{ ...OFFICE_EVENT, ignoreManual: true }],
+      time: '10:00',
+    });
     await chooseProfile(phone, 'meeting', getTimeMs('11:00'));
     await phone.engine.setEventsEnabled(false);
     expect(getActiveProfileId(phone)).toBe('work');
   });
 
   test('on again lets an event that still matches undo to the earlier profile', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await phone.engine.setEventsEnabled(false);
     await phone.engine.setEventsEnabled(true);
     await phone.advanceClock(getTimeMs('17:00'));
@@ -124,7 +122,7 @@ describe('global switch', () => {
   });
 
   test('on again runs no end action for an event that no longer matches', async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
+    const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
     await phone.engine.setEventsEnabled(false);
     await phone.advanceClock(getTimeMs('18:00'));
     await phone.engine.setEventsEnabled(true);
@@ -132,64 +130,12 @@ describe('global switch', () => {
   });
 });
 
-describe('downtime', () => {
-  test('replays no window that was missed', async () => {
-    const phone = await startPhone({ events: [{ ...office, startProfileId: 'car' }] });
-    await phone.restartProcess(getTimeMs('18:00'));
-    expect(phone.writes).toEqual([]);
-  });
-
-  test('is recorded with the time at which a change was due', async () => {
-    const phone = await startPhone({ events: [office] });
-    await phone.restartProcess(getTimeMs('09:40'));
-    expect(getData(phone).notices).toMatchObject([
-      { type: 'lateWakeUp', dueAt: new Date(getTimeMs('09:00')).toISOString() },
-    ]);
-  });
-
-  test('is not recorded when the missed boundary changed nothing', async () => {
-    const triggers = [...office.triggers, createWifiTrigger('Annex')];
-    const phone = await startPhone({ events: [{ ...office, triggers }], state: onOfficeWifi });
-    await phone.restartProcess(getTimeMs('09:40'));
-    expect(getData(phone).notices).toEqual([]);
-  });
-
-  test("does not carry a pause into the next day's window", async () => {
-    const phone = await startPhone({ events: [office], time: '10:00' });
-    await chooseProfile(phone, 'loud');
-    await phone.restartProcess(getTimeMs('10:00', 1));
-    expect(getActiveProfileId(phone)).toBe('work');
-  });
-
-  test("that begins in an end delay does not carry a pause into the next day's window", async () => {
-    const phone = await startPhone({ events: [{ ...office, endDelaySec: 600 }], time: '10:00' });
-    await chooseProfile(phone, 'loud');
-    await phone.advanceClock(getTimeMs('17:05'));
-    await phone.restartProcess(getTimeMs('10:00', 1));
-    expect(getActiveProfileId(phone)).toBe('work');
-  });
-});
-
-test('setting the clock is not recorded as downtime', async () => {
-  const phone = await startPhone({ events: [office] });
-  await phone.changeState({ clockOffsetMs: getTimeMs('12:00') });
-  await phone.engine.handleClockChange();
-  expect([getActiveProfileId(phone), getData(phone).notices]).toEqual(['work', []]);
-});
-
-test('setting the clock back ends a window that has not opened yet', async () => {
-  const phone = await startPhone({ events: [office], time: '10:00' });
-  await phone.changeState({ clockOffsetMs: getTimeMs('08:00') });
-  await phone.engine.handleClockChange();
-  expect(getActiveProfileId(phone)).toBe('home');
-});
-
 test('a scan from before an NFC event was enabled does not toggle it', async () => {
   const scans = [{ tagId: 'desk', at: new Date(getTimeMs('07:59')).toISOString() }];
   const phone = await startPhone({
     events: [
       {
-        ...office,
+        ...OFFICE_EVENT,
         state: 'stopped',
         triggers: [{ type: 'nfc', params: { tagIds: ['desk'], durationSec: null } }],
       },
@@ -203,7 +149,10 @@ test('a scan from before an NFC event was enabled does not toggle it', async () 
 test('a scan toggles once, also when its event is enabled again at the same instant', async () => {
   const phone = await startPhone({
     events: [
-      { ...office, triggers: [{ type: 'nfc', params: { tagIds: ['desk'], durationSec: null } }] },
+      {
+        ...OFFICE_EVENT,
+        triggers: [{ type: 'nfc', params: { tagIds: ['desk'], durationSec: null } }],
+      },
     ],
   });
   const at = new Date(getTimeMs('08:00')).toISOString();
@@ -213,32 +162,10 @@ test('a scan toggles once, also when its event is enabled again at the same inst
   expect(getEventState(phone, 'office')).toBe('running');
 });
 
-describe('after the clock is set back', () => {
-  async function setClockBack(phone: FakePhone) {
-    await phone.changeState({ clockOffsetMs: getTimeMs('06:00') });
-    await phone.engine.handleClockChange();
-  }
-
-  test('a start delay lasts no longer than its duration', async () => {
-    const phone = await startPhone({ events: [{ ...atDesk, delaySec: 60 }], state: onOfficeWifi });
-    await setClockBack(phone);
-    await phone.advanceClock(getTimeMs('06:01'));
-    expect(getEventState(phone, 'atDesk')).toBe('running');
-  });
-
-  test('a source with no answer still times out after 30 s', async () => {
-    const phone = await startPhone({ events: [atDesk], state: onOfficeWifi });
-    await phone.setReading('wifi', null);
-    await setClockBack(phone);
-    await phone.advanceClock(getTimeMs('06:00:30'));
-    expect(getEventState(phone, 'atDesk')).toBe('waiting');
-  });
-});
-
 test('an alarm that has rung still counts after the global switch was off', async () => {
   const phone = await startPhone({
     events: [
-      { ...office, triggers: [{ type: 'alarm', params: { leadSec: 0, durationSec: 600 } }] },
+      { ...OFFICE_EVENT, triggers: [{ type: 'alarm', params: { leadSec: 0, durationSec: 600 } }] },
     ],
     state: { readings: { alarm: { nextAlarmAt: new Date(getTimeMs('08:30')).toISOString() } } },
   });

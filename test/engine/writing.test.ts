@@ -5,16 +5,10 @@ import {
   getData,
   getDeviceValues,
   getTimeMs,
+  OFFICE_EVENT,
   PROFILES,
   startPhone,
 } from '../support/phone';
-
-const office = {
-  id: 'office',
-  startProfileId: 'work',
-  undoPrevious: true,
-  triggers: [createWindow('09:00', '17:00')],
-};
 
 test('settings are written radios first and actions last', async () => {
   const settings = {
@@ -41,12 +35,12 @@ test('settings are written radios first and actions last', async () => {
 
 test('an end and a start at the same time write the final value once', async () => {
   const early = {
-    ...office,
+    ...OFFICE_EVENT,
     id: 'early',
     startProfileId: 'meeting',
     triggers: [createWindow('08:00', '09:00')],
   };
-  const phone = await startPhone({ events: [early, office] });
+  const phone = await startPhone({ events: [early, OFFICE_EVENT] });
   await phone.advanceClock(getTimeMs('09:00'));
   expect(phone.writes).toEqual([{ key: 'ringerMode', value: 'vibrate' }]);
 });
@@ -61,7 +55,7 @@ test('a ring volume leaves a silent phone silent', async () => {
 });
 
 test('a check that changes nothing writes nothing to the device or to storage', async () => {
-  const phone = await startPhone({ events: [office], time: '10:00' });
+  const phone = await startPhone({ events: [OFFICE_EVENT], time: '10:00' });
   await changeByHand(phone, { ringerMode: 'ring' });
   const multiSet = jest.spyOn(phone.services.storage, 'multiSet');
   await phone.engine.runCheck();
@@ -71,25 +65,28 @@ test('a check that changes nothing writes nothing to the device or to storage', 
 
 test('an app is not launched again when its profile regains the top', async () => {
   const driving = {
-    ...office,
+    ...OFFICE_EVENT,
     id: 'driving',
     startProfileId: 'car',
     triggers: [createWindow('08:30', '18:00')],
   };
-  const phone = await startPhone({ events: [driving, office] });
+  const phone = await startPhone({ events: [driving, OFFICE_EVENT] });
   await phone.advanceClock(getTimeMs('17:30'));
   expect(phone.writes.filter(({ key }) => key === 'launchAppId')).toHaveLength(1);
 });
 
 test('an app is not launched for a profile that starts beneath a higher one', async () => {
-  const driving = { ...office, id: 'driving', startProfileId: 'car', priority: -1 };
-  const phone = await startPhone({ events: [driving, office] });
+  const driving = { ...OFFICE_EVENT, id: 'driving', startProfileId: 'car', priority: -1 };
+  const phone = await startPhone({ events: [driving, OFFICE_EVENT] });
   await phone.advanceClock(getTimeMs('10:00'));
   expect(phone.writes.map(({ key }) => key)).toEqual(['bluetooth', 'ringerMode']);
 });
 
 test('an app is not launched again when the global switch comes back on', async () => {
-  const phone = await startPhone({ events: [{ ...office, startProfileId: 'car' }], time: '10:00' });
+  const phone = await startPhone({
+    events: [{ ...OFFICE_EVENT, startProfileId: 'car' }],
+    time: '10:00',
+  });
   await phone.engine.setEventsEnabled(false);
   await phone.engine.setEventsEnabled(true);
   expect(phone.writes.map(({ key }) => key)).not.toContain('launchAppId');
@@ -97,7 +94,7 @@ test('an app is not launched again when the global switch comes back on', async 
 
 test('an app is launched on each start of an event that left its profile on', async () => {
   const phone = await startPhone({
-    events: [{ ...office, startProfileId: 'car', undoPrevious: false }],
+    events: [{ ...OFFICE_EVENT, startProfileId: 'car', undoPrevious: false }],
   });
   await phone.advanceClock(getTimeMs('10:00', 1));
   expect(phone.writes.filter(({ key }) => key === 'launchAppId')).toHaveLength(2);

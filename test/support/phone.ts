@@ -46,6 +46,13 @@ export function createWifiReading(connectedSsid: string | null) {
   return { connectedSsid, nearbySsids: [] };
 }
 
+export const OFFICE_EVENT = {
+  id: 'office',
+  startProfileId: 'work',
+  undoPrevious: true,
+  triggers: [createWindow('09:00', '17:00')],
+};
+
 type PhoneOptions = Seed & {
   time?: string;
   state?: Partial<PhoneState>;

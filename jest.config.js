@@ -4,7 +4,8 @@ const androidPreset = require('jest-expo/android/jest-preset');
 process.env.TZ = 'Europe/Berlin';
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first screen test of a file transforms React Native, which takes minutes on a slow machine.
+  testTimeout: 400_000,
   projects: [
     {
       displayName: 'logic',

@@ -6,11 +6,17 @@ import { expect, test } from './support/fixtures';
 import { doubleTextSize, listClippedElements } from './support/large-text';
 import { listScenes, openScene, waitUntilSettled } from './support/scenes';
 
+/** react-native-web leaves `aria-modal` on a modal that another one covers, and removes its role. */
+function isCoveredModalAttribute(violation: string) {
+  return /^aria-allowed-attr: <div [^>]*aria-modal/.test(violation);
+}
+
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))
+    .filter((violation) => !isCoveredModalAttribute(violation));
 }
 
 // The simulator's own page is a development tool and is left out.

@@ -28,6 +28,11 @@ body.in-background {
   scrollbar-width: none;
 }
 
+/* A multiline field grows with its text, as on Android. */
+textarea {
+  field-sizing: content;
+}
+
 .system-toast {
   position: fixed;
   z-index: 10000;

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 /**
  * Doubles the font size and line height of every text, as Android's largest font setting does.
+ * Headings stop at 32 px: the app caps them with `maxFontSizeMultiplier`, which the browser ignores.
  * Icons keep their size there too. It affects only the elements that exist when it is called.
  */
 export function doubleTextSize(page: Page): Promise<void> {
@@ -13,8 +14,9 @@ export function doubleTextSize(page: Page): Promise<void> {
     });
     for (const { element, fontFamily, fontSize, lineHeight } of textStyles) {
       if (fontFamily.includes('ionicons')) continue;
-      element.style.fontSize = `calc(2 * ${fontSize})`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `calc(2 * ${lineHeight})`;
+      const scale = Math.min(2, 32 / parseFloat(fontSize));
+      element.style.fontSize = `calc(${scale} * ${fontSize})`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
     }
   });
 }

@@ -5,11 +5,26 @@ import { TextField, type TextFieldProps } from './TextField';
 
 type NameFieldProps = Omit<TextFieldProps, 'label' | 'variant'> & { label?: string };
 
-/** Fills the remaining width of its row. In a wrapping row it keeps at least its flex basis. */
-export function NameField({ label = 'Name', ...fieldProps }: NameFieldProps): ReactElement {
+/**
+ * Fills the remaining width of its row. In a wrapping row it keeps at least its flex basis.
+ * A long name wraps, but the value never contains a line break.
+ */
+export function NameField({
+  label = 'Name',
+  onChangeText,
+  ...fieldProps
+}: NameFieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <TextField label={label} variant="heading" returnKeyType="done" {...fieldProps} />
+      <TextField
+        label={label}
+        variant="heading"
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onChangeText={(text) => onChangeText?.(text.replaceAll('\n', ' '))}
+        {...fieldProps}
+      />
     </View>
   );
 }

@@ -62,8 +62,9 @@ export function evaluateAutomation(input: EvaluationInput): Evaluation {
     nowMs,
     input.dueMs ?? nowMs,
   );
-  const draft = changeLayers(input, edited, transitions, matches);
-  const { layers, activeProfileId, ...effects } = getLayerEffects(input, edited, draft);
+  const stepInput = { data, edited, command, matches, nowMs };
+  const draft = changeLayers(stepInput, transitions);
+  const { layers, activeProfileId, ...effects } = getLayerEffects(stepInput, draft);
 
   const { recentStarts, startedEvents, loopingEvents } = transitions;
   const notices = loopingEvents.map(({ id, name }): Notice => ({

@@ -7,6 +7,7 @@ import type { AutomationEvent } from '../events/event';
 import { compactLayers } from '../layers/compaction';
 import type { Layer } from '../layers/layer';
 import type { LayerContext } from '../layers/layer-context';
+import type { EventsById } from '../layers/rank';
 import type { SettingKey, SettingValues } from '../settings/setting-values';
 import { listActivations } from './activations';
 import type { Command } from './command';
@@ -26,9 +27,17 @@ import {
   type LayerDraft,
   releaseInterruptedLayers,
 } from './layer-changes';
+import { createEventLookup } from './trigger-index';
 import type { TriggerMatches } from './trigger-matches';
 
-type StepInput = { data: AppData; command: Command; nowMs: number };
+type StepInput = {
+  data: AppData;
+  /** `data` with the command's edit. */
+  edited: AppData;
+  command: Command;
+  matches: TriggerMatches;
+  nowMs: number;
+};
 
 type LayerEffects = {
   writes: SettingValues;
@@ -38,18 +47,24 @@ type LayerEffects = {
   activeProfileId: string | null;
 };
 
+/** The index in `matches` describes the edited list, so the list from before an edit needs its own. */
+function getPreviousEvents({ data, edited, matches }: StepInput): EventsById {
+  return data.events === edited.events
+    ? createEventLookup(data.events, matches)
+    : indexById(data.events);
+}
+
 /** Handles the edit, then ends, then starts, then the manual command. */
 export function changeLayers(
-  { data, command, nowMs }: StepInput,
-  edited: AppData,
+  input: StepInput,
   transitions: EventTransitions,
-  matches: TriggerMatches,
 ): LayerDraft & { events: AutomationEvent[] } {
+  const { data, edited, command, matches, nowMs } = input;
   let lastLayerId = Math.max(...data.runtime.layers.map(({ id }) => id));
   const createLayerId = (): number => (lastLayerId += 1);
   const { profiles, appSettings } = edited;
-  const before: LayerContext = { profiles, createLayerId, events: indexById(data.events) };
-  const after: LayerContext = { profiles, createLayerId, events: indexById(transitions.events) };
+  const before: LayerContext = { profiles, createLayerId, events: getPreviousEvents(input) };
+  const after: LayerContext = { ...before, events: createEventLookup(transitions.events, matches) };
 
   let draft: LayerDraft = { layers: data.runtime.layers, changes: [] };
   let { endedEvents } = transitions;
@@ -69,17 +84,18 @@ export function changeLayers(
 
 /** Compares the changed layers with those of `data`, then compacts them. */
 export function getLayerEffects(
-  { data, nowMs }: StepInput,
-  { profiles }: AppData,
+  input: StepInput,
   { layers, changes, events }: LayerDraft & { events: AutomationEvent[] },
 ): LayerEffects {
+  const { data, matches, nowMs } = input;
+  const { profiles } = input.edited;
   if (layers === data.runtime.layers) {
     const { activeProfileId } = data.appSettings;
     return { layers, activeProfileId, writes: {}, unsavedKeys: [], activations: [] };
   }
 
-  const before = getLayerOutcome(data.runtime.layers, indexById(data.events));
-  const after = getLayerOutcome(layers, indexById(events));
+  const before = getLayerOutcome(data.runtime.layers, getPreviousEvents(input));
+  const after = getLayerOutcome(layers, createEventLookup(events, matches));
   const activeProfileId = after.activeLayer?.profileId ?? null;
   const writes = {
     ...getChangedValues(before, after),

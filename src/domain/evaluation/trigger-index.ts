@@ -1,5 +1,7 @@
 import type { AppData } from '../app-data';
 import { groupByKey, indexById } from '../collections';
+import type { AutomationEvent } from '../events/event';
+import type { EventsById } from '../layers/rank';
 import { getDecidingMatch, type Match } from '../triggers/match-trigger';
 import { isSampled } from '../triggers/registry';
 import type { Trigger, TriggerType } from '../triggers/trigger';
@@ -22,6 +24,7 @@ export type TriggerIndex = {
   groups: ReadonlyMap<TriggerType, TriggerGroup>;
   triggersByEventId: ReadonlyMap<string, Trigger[]>;
   resultIndexes: ReadonlyMap<Trigger, number>;
+  eventIndexes: ReadonlyMap<string, number>;
 };
 
 /** The enabled triggers of the events that can start. */
@@ -37,8 +40,10 @@ export function createTriggerIndex(data: AppData): TriggerIndex {
   const triggersByEventId = groupByKey(listTriggersInUse(data), ({ eventId }) => eventId);
   const allEntries: TriggerEntry[] = [];
   const resultIndexes = new Map<Trigger, number>();
+  const eventIndexes = new Map<string, number>();
   const conditionIndexes = new Map<string, number>();
   data.events.forEach(({ id, matchMode }, eventIndex) => {
+    eventIndexes.set(id, eventIndex);
     const decidingMatch = getDecidingMatch(matchMode);
     for (const trigger of triggersByEventId.get(id) ?? []) {
       const condition = JSON.stringify([trigger.type, trigger.isNegated, trigger.params]);
@@ -55,5 +60,13 @@ export function createTriggerIndex(data: AppData): TriggerIndex {
     const triggers = entries.map(({ trigger }) => trigger);
     groups.set(type, { entries, triggers, hasSampledTriggers: triggers.some(isSampled) });
   }
-  return { groups, triggersByEventId, resultIndexes };
+  return { groups, triggersByEventId, resultIndexes, eventIndexes };
+}
+
+/** Finds events in a later state of the indexed list, without indexing that list again. */
+export function createEventLookup(
+  events: readonly AutomationEvent[],
+  index: TriggerIndex,
+): EventsById {
+  return { get: (id) => events[index.eventIndexes.get(id) ?? -1] };
 }

@@ -2,7 +2,7 @@ import type { AutomationEvent } from '../events/event';
 import { getSettingKeys, type SettingKey } from '../settings/setting-values';
 import { hasProfile, type Layer } from './layer';
 
-export type EventsById = ReadonlyMap<string, AutomationEvent>;
+export type EventsById = Pick<ReadonlyMap<string, AutomationEvent>, 'get'>;
 
 const TIERS = { other: 0, running: 1, timed: 2, interruptedOverride: 3, runningOverride: 4 };
 

@@ -1,4 +1,3 @@
-import type { FakePhone } from '../../dev/fakes/fake-phone';
 import {
   chooseProfile,
   createWifiReading,
